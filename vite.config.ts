@@ -1,0 +1,40 @@
+import { resolve } from 'node:path';
+import { defineConfig } from 'vite';
+
+const previewDirectory = resolve(import.meta.dirname, 'dev/preview');
+
+// Libraries ship their browser implementations as .web.* files.
+const extensions = [
+  '.web.mjs',
+  '.web.js',
+  '.mjs',
+  '.js',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+// Several React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: previewDirectory,
+  cacheDir: resolve(import.meta.dirname, '.dev/vite'),
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode === 'development'),
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: resolve(import.meta.dirname, '.dev/preview'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      input: [resolve(previewDirectory, 'app.html')],
+      moduleTypes,
+    },
+  },
+}));
