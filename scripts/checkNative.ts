@@ -81,4 +81,10 @@ function main(): void {
   process.exitCode = errors.length > 0 ? 1 : 0;
 }
 
-main();
+try {
+  main();
+} catch (error) {
+  // The message of a failed command holds its standard error; the rest of the object repeats it.
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
