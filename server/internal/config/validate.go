@@ -20,8 +20,7 @@ const MobilePlaceholder = "{mobile}"
 
 const (
 	minJWTSecretLength = 32
-	// One connection is held by the listener for agent replies.
-	minPoolSize = 2
+	minPoolSize        = 2
 )
 
 func (d Database) validate() error {

@@ -13,6 +13,7 @@ import (
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
 
+	"bohni/server/internal/clock"
 	"bohni/server/internal/metrics"
 )
 
@@ -127,7 +128,7 @@ func (r *Runner) scheduleJob(ctx context.Context, scheduled *job) {
 	defer ticker.Stop()
 	for {
 		r.enqueueUntilAccepted(ctx, scheduled.name)
-		if !waitForDelay(ctx, minEnqueueGap) {
+		if !clock.Sleep(ctx, minEnqueueGap) {
 			return
 		}
 		select {
@@ -150,7 +151,7 @@ func (r *Runner) enqueueUntilAccepted(ctx context.Context, name string) {
 		if attempt == 1 {
 			r.logger.Warn("job not enqueued; retrying until Redis is available", "job", name, "error", err)
 		}
-		if !waitForDelay(ctx, enqueueRetryDelay) {
+		if !clock.Sleep(ctx, enqueueRetryDelay) {
 			return
 		}
 	}
@@ -173,14 +174,4 @@ func (r *Runner) processTask(ctx context.Context, due *job, task *asynq.Task) {
 		r.logger.Error("job failed", "job", due.name, "error", err)
 	}
 	r.metrics.JobRuns.WithLabelValues(due.name, result).Inc()
-}
-
-// waitForDelay returns false if ctx is cancelled before delay has passed.
-func waitForDelay(ctx context.Context, delay time.Duration) bool {
-	select {
-	case <-ctx.Done():
-		return false
-	case <-time.After(delay):
-		return true
-	}
 }
