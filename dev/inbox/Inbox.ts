@@ -22,7 +22,8 @@ export interface InboxMessage {
 
 /** An SMTP server that stands in for the operator's mail-to-SMS gateway. */
 export class Inbox {
-  private readonly messages: InboxMessage[] = [];
+  private messages: InboxMessage[] = [];
+  private nextMessageId = 1;
   private readonly lastReadIdByMobile = new Map<string, number>();
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -60,6 +61,10 @@ export class Inbox {
       .reverse();
   }
 
+  clearMessages(): void {
+    this.messages = [];
+  }
+
   /** Waits for a code to `mobile` that no earlier call returned, and returns the newest. */
   readOtp(mobile: string): Promise<string> {
     return waitUntil(`a new OTP for ${mobile} arrives`, () => {
@@ -81,7 +86,7 @@ export class Inbox {
     const { text = '' } = await PostalMime.parse(source);
     for (const recipient of recipients) {
       this.messages.push({
-        id: this.messages.length + 1,
+        id: this.nextMessageId++,
         mobile: recipient.replace(/@.*/, ''),
         text: text.trim(),
         otp: OTP_PATTERN.exec(text)?.[0] ?? null,

@@ -207,7 +207,10 @@ export class FakeProvider {
 
     this.payoutRequests.set(withdrawalId, first);
     if (!this.payoutStates.has(withdrawalId)) {
-      this.payoutStates.set(withdrawalId, { withdrawalId, status: 'processing' });
+      this.payoutStates.set(withdrawalId, {
+        withdrawalId,
+        status: 'processing',
+      });
     }
     sendJson(response, 202, this.payoutStates.get(withdrawalId));
   }

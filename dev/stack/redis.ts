@@ -26,7 +26,10 @@ export async function deleteRedisKeys(
     for await (const keys of client.scanIterator(filter)) {
       await Promise.all(keys.map((key) => client.unlink(key)));
     }
-    for await (const queues of client.sScanIterator(QUEUE_REGISTRY_KEY, filter)) {
+    for await (const queues of client.sScanIterator(
+      QUEUE_REGISTRY_KEY,
+      filter
+    )) {
       await Promise.all(
         queues.map((queue) => client.sRem(QUEUE_REGISTRY_KEY, queue))
       );

@@ -113,7 +113,9 @@ export function startTemporaryStack({
     cleanups.add(() => dropDatabase(adminDatabaseUrl, name));
     cleanups.add(() => deleteRedisKeys(redisUrl, name));
 
-    const uploadDirectory = await mkdtemp(path.join(tmpdir(), 'bohni-uploads-'));
+    const uploadDirectory = await mkdtemp(
+      path.join(tmpdir(), 'bohni-uploads-')
+    );
     cleanups.add(() => rm(uploadDirectory, { recursive: true }));
 
     const storage = {

@@ -47,7 +47,9 @@ export default function startTestRun(): Promise<() => Promise<void>> {
     cleanups.add(control.stop);
 
     const addresses = { apiUrl: stack.apiUrl, controlUrl: control.url };
-    const outputDirectory = await mkdtemp(path.join(tmpdir(), 'bohni-preview-'));
+    const outputDirectory = await mkdtemp(
+      path.join(tmpdir(), 'bohni-preview-')
+    );
     cleanups.add(() => rm(outputDirectory, { recursive: true }));
     await buildPreview(outputDirectory, addresses);
     const preview = await servePreviewBuild(previewPort, outputDirectory);
