@@ -1,0 +1,36 @@
+-- +goose Up
+CREATE TABLE receipts (
+    transaction_id uuid PRIMARY KEY REFERENCES transactions ON DELETE CASCADE,
+    token          text NOT NULL UNIQUE
+);
+
+-- Answers the status and type filters. Successful collections are most of the
+-- table, so transactions_by_time finds them without an entry here.
+CREATE INDEX transactions_by_kind ON transactions (business_id, type, status, created_at, id)
+    WHERE type <> 'collection' OR status <> 'success';
+
+CREATE INDEX transactions_by_amount ON transactions (business_id, amount_paise, created_at, id);
+
+-- Returns the business id and the three characters that start at each position
+-- of the note. Unlike pg_trgm, this covers punctuation, Devanagari in every
+-- database locale and, by prefix match, terms of one or two characters.
+-- +goose StatementBegin
+CREATE FUNCTION get_note_trigrams(business_id uuid, note text) RETURNS tsvector
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+DECLARE
+    lowercase_note text := lower(note);
+    lexemes text[] := ARRAY[business_id::text];
+BEGIN
+    FOR start_index IN 1..length(lowercase_note) LOOP
+        lexemes := lexemes || substr(lowercase_note, start_index, 3);
+    END LOOP;
+    RETURN array_to_tsvector(lexemes);
+END
+$$;
+-- +goose StatementEnd
+
+-- A short pending list bounds both the merge that a confirmation can trigger
+-- and the unindexed entries that every search reads.
+CREATE INDEX transactions_by_note ON transactions USING gin (get_note_trigrams(business_id, note))
+    WITH (gin_pending_list_limit = 256)
+    WHERE note <> '';
