@@ -4,7 +4,7 @@ import "strings"
 
 const (
 	// maskText has a fixed length, so that it does not reveal the name's length.
-	maskText             = "••••"
+	maskText             = "•••"
 	maxVisibleCharacters = 2
 )
 
