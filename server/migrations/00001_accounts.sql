@@ -18,20 +18,21 @@ CREATE TABLE businesses (
 CREATE INDEX businesses_verifying_vpa ON businesses (vpa) WHERE vpa_status = 'verifying';
 
 CREATE TABLE users (
-    id              uuid PRIMARY KEY,
-    business_id     uuid NOT NULL REFERENCES businesses,
-    username        text NOT NULL UNIQUE CHECK (username = lower(username)),
-    role            text NOT NULL CHECK (role IN ('owner', 'cashier')),
-    mobile          text NOT NULL,
-    mobile_verified boolean NOT NULL,
-    password_hash   text,
-    pin_hash        bytea,
-    failed_logins   integer NOT NULL DEFAULT 0,
-    locked_until    timestamptz,
-    failed_pins     integer NOT NULL DEFAULT 0,
-    active          boolean NOT NULL,
-    created_at      timestamptz NOT NULL,
-    deleted_at      timestamptz
+    id                   uuid PRIMARY KEY,
+    business_id          uuid NOT NULL REFERENCES businesses,
+    username             text NOT NULL UNIQUE CHECK (username = lower(username)),
+    role                 text NOT NULL CHECK (role IN ('owner', 'cashier')),
+    mobile               text NOT NULL,
+    mobile_verified      boolean NOT NULL,
+    password_hash        text,
+    pin_hash             bytea,
+    failed_logins        integer NOT NULL DEFAULT 0,
+    last_failed_login_at timestamptz,
+    locked_until         timestamptz,
+    failed_pins          integer NOT NULL DEFAULT 0,
+    active               boolean NOT NULL,
+    created_at           timestamptz NOT NULL,
+    deleted_at           timestamptz
 );
 
 CREATE INDEX users_by_business ON users (business_id, created_at, id);

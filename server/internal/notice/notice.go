@@ -1,0 +1,114 @@
+// Package notice reports account changes by text message. A notice is stored in
+// the transaction that makes the change, so a mail outage delays it and never
+// loses it.
+package notice
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"bohni/server/internal/business"
+	"bohni/server/internal/clock"
+	"bohni/server/internal/mail"
+)
+
+// The job that runs DeliverPending.
+const (
+	DeliveryJob      = "notice:deliver"
+	DeliveryInterval = 30 * time.Second
+)
+
+const (
+	subject = "Bohni account change"
+	// RetryDelay also keeps other instances from sending a claimed notice.
+	RetryDelay = time.Minute
+	// maxAge ends the retries for a number that the gateway always refuses.
+	maxAge = 7 * 24 * time.Hour
+)
+
+type notice struct {
+	ID            uuid.UUID
+	Mobile        string
+	Body          string
+	NextAttemptAt time.Time
+	CreatedAt     time.Time
+}
+
+// Options holds the dependencies of a Service.
+type Options struct {
+	DB             *gorm.DB
+	Clock          clock.Clock
+	Sender         *mail.Sender
+	SupportContact string
+	// TriggerDelivery requests a run of DeliveryJob.
+	TriggerDelivery func()
+}
+
+// Service queues and delivers notices.
+type Service struct {
+	options Options
+}
+
+// NewService returns a Service.
+func NewService(options Options) *Service {
+	return &Service{options: options}
+}
+
+// Queue stores a notice to mobile in tx. change is a sentence that says what changed.
+func (s *Service) Queue(tx *gorm.DB, mobile, change string) error {
+	now := s.options.Clock.Now()
+	body := fmt.Sprintf("%s If this was not you, contact %s at once.", change, s.options.SupportContact)
+	if err := tx.Create(&notice{ID: uuid.New(), Mobile: mobile, Body: body, NextAttemptAt: now, CreatedAt: now}).Error; err != nil {
+		return fmt.Errorf("queue notice: %w", err)
+	}
+	return nil
+}
+
+// QueueForOwner is Queue to the mobile number of the business's owner.
+func (s *Service) QueueForOwner(tx *gorm.DB, businessID uuid.UUID, change string) error {
+	owned, err := business.Find(tx, businessID)
+	if err != nil {
+		return err
+	}
+	return s.Queue(tx, owned.Mobile, change)
+}
+
+// StartDelivery sends the queued notices in the background. Call it after the commit.
+func (s *Service) StartDelivery() {
+	s.options.TriggerDelivery()
+}
+
+// DeliverPending sends every notice that is due, at least once.
+func (s *Service) DeliverPending(ctx context.Context) error {
+	db := s.options.DB.WithContext(ctx)
+	startedAt := s.options.Clock.Now()
+	if err := db.Where("created_at < ?", startedAt.Add(-maxAge)).Delete(&notice{}).Error; err != nil {
+		return fmt.Errorf("delete undeliverable notices: %w", err)
+	}
+	var failures error
+	for {
+		var claimed notice
+		result := db.Raw(`
+			UPDATE notices SET next_attempt_at = ?
+			WHERE id = (
+				SELECT id FROM notices WHERE next_attempt_at <= ?
+				ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+			RETURNING *`, s.options.Clock.Now().Add(RetryDelay), startedAt).Scan(&claimed)
+		if result.Error != nil || result.RowsAffected == 0 {
+			return errors.Join(failures, result.Error)
+		}
+		failures = errors.Join(failures, s.deliverNotice(ctx, claimed))
+	}
+}
+
+func (s *Service) deliverNotice(ctx context.Context, claimed notice) error {
+	if err := s.options.Sender.Send(ctx, claimed.Mobile, subject, claimed.Body); err != nil {
+		return fmt.Errorf("deliver notice %s: %w", claimed.ID, err)
+	}
+	return s.options.DB.WithContext(ctx).Delete(&claimed).Error
+}
