@@ -78,7 +78,7 @@ func (s *Service) RemoveDevice(ctx context.Context, principal Principal, deviceI
 }
 
 func deleteDevice(tx *Tx, user User, deviceID uuid.UUID) error {
-	if err := tx.endSessions(user.BusinessID, "user_id = ? AND device_id = ?", user.ID, deviceID); err != nil {
+	if err := tx.endSessions("user_id = ? AND device_id = ?", user.ID, deviceID); err != nil {
 		return err
 	}
 	result := tx.Where("user_id = ? AND id = ?", user.ID, deviceID).Delete(&device{})

@@ -68,7 +68,7 @@ func (s *Service) ChangePassword(ctx context.Context, principal Principal, reque
 		if err != nil {
 			return err
 		}
-		if err := tx.endSessions(user.BusinessID, "user_id = ? AND id <> ?", user.ID, principal.SessionID); err != nil {
+		if err := tx.endSessions("user_id = ? AND id <> ?", user.ID, principal.SessionID); err != nil {
 			return err
 		}
 		if err := CancelFlows(tx, user.ID); err != nil {

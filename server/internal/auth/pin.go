@@ -77,7 +77,7 @@ func (s *Service) checkCallerPIN(tx *Tx, principal Principal, field, pin string)
 	}
 	err = s.checkPIN(tx, user, field, pin)
 	if apperror.HasCode(err, api.ErrorCodePINAttemptsExhausted) {
-		if err := tx.endSessions(user.BusinessID, "id = ?", principal.SessionID); err != nil {
+		if err := tx.endSessions("id = ?", principal.SessionID); err != nil {
 			return User{}, err
 		}
 	}

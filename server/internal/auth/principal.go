@@ -2,9 +2,7 @@ package auth
 
 import (
 	"context"
-	"database/sql/driver"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,7 +20,7 @@ type Principal struct {
 	SessionID   uuid.UUID
 	DeviceID    uuid.UUID
 	Role        api.Role
-	IsPINSet    bool `gorm:"column:is_pin_set"`
+	HasPIN      bool `gorm:"column:has_pin"`
 	IsSuspended bool
 }
 
@@ -44,7 +42,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	}
 	result := s.db.WithContext(ctx).Raw(`
 		SELECT sessions.id AS session_id, sessions.user_id, sessions.device_id, sessions.expires_at,
-			users.business_id, users.role, users.pin_hash IS NOT NULL AS is_pin_set,
+			users.business_id, users.role, users.pin_hash IS NOT NULL AS has_pin,
 			businesses.status = 'suspended' AS is_suspended
 		FROM sessions
 		JOIN users ON users.id = sessions.user_id
@@ -65,27 +63,15 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	return found.Principal, nil
 }
 
-// FindEndedSessions returns those of sessionIDs that have ended or expired, in one query.
-func (s *Service) FindEndedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
-	// GORM would expand a slice into one parameter for each id, of which
-	// PostgreSQL allows 65,535.
-	var endedIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT candidate FROM unnest(?::uuid[]) AS candidate
-		WHERE NOT EXISTS (SELECT FROM sessions WHERE id = candidate AND expires_at > ?)`,
-		uuidArray(sessionIDs), s.clock.Now()).Scan(&endedIDs).Error
+// FindLiveSessions returns those of sessionIDs that have neither ended nor expired.
+func (s *Service) FindLiveSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	var liveIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Model(&session{}).
+		Where("id IN ? AND expires_at > ?", sessionIDs, s.clock.Now()).Pluck("id", &liveIDs).Error
 	if err != nil {
-		return nil, fmt.Errorf("find ended sessions: %w", err)
+		return nil, fmt.Errorf("find live sessions: %w", err)
 	}
-	return endedIDs, nil
-}
-
-// uuidArray binds as one array parameter.
-type uuidArray []uuid.UUID
-
-// Value implements driver.Valuer.
-func (a uuidArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+	return liveIDs, nil
 }
 
 func (s *Service) renewSession(ctx context.Context, principal Principal, now time.Time) error {

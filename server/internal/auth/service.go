@@ -30,7 +30,7 @@ type Options struct {
 	// PasswordHashCost is the bcrypt cost of new password hashes.
 	PasswordHashCost int
 	// CloseSockets is called after the commit that ended sessionIDs.
-	CloseSockets func(businessID uuid.UUID, sessionIDs []uuid.UUID)
+	CloseSockets func(sessionIDs ...uuid.UUID)
 }
 
 // Service authenticates users and manages their credentials.
@@ -43,7 +43,7 @@ type Service struct {
 	pinHasher      secret.Hasher
 	deviceHasher   secret.Hasher
 	usernameHasher secret.Hasher
-	closeSockets   func(businessID uuid.UUID, sessionIDs []uuid.UUID)
+	closeSockets   func(sessionIDs ...uuid.UUID)
 }
 
 // NewService returns a Service.
@@ -64,7 +64,7 @@ func NewService(options Options) *Service {
 // Tx is a database transaction that remembers the sessions it ends.
 type Tx struct {
 	*gorm.DB
-	endedSessionIDs map[uuid.UUID][]uuid.UUID
+	endedSessionIDs []uuid.UUID
 }
 
 // RunTransaction runs work in a transaction and then closes the sockets of the
@@ -72,7 +72,7 @@ type Tx struct {
 // because a refusal must keep the wrong attempt that it counted. work therefore
 // makes every check before any other write.
 func (s *Service) RunTransaction(ctx context.Context, work func(tx *Tx) error) error {
-	tx := &Tx{endedSessionIDs: map[uuid.UUID][]uuid.UUID{}}
+	tx := &Tx{}
 	var refusal error
 	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		tx.DB = db
@@ -86,8 +86,8 @@ func (s *Service) RunTransaction(ctx context.Context, work func(tx *Tx) error) e
 	if err != nil {
 		return err
 	}
-	for businessID, sessionIDs := range tx.endedSessionIDs {
-		s.closeSockets(businessID, sessionIDs)
+	if len(tx.endedSessionIDs) > 0 {
+		s.closeSockets(tx.endedSessionIDs...)
 	}
 	return refusal
 }

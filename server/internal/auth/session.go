@@ -49,7 +49,7 @@ func (s *Service) StartSession(tx *Tx, userID uuid.UUID, identity DeviceIdentity
 // SignOut ends the caller's session. The device stays trusted.
 func (s *Service) SignOut(ctx context.Context, principal Principal) error {
 	return s.RunTransaction(ctx, func(tx *Tx) error {
-		return tx.endSessions(principal.BusinessID, "id = ?", principal.SessionID)
+		return tx.endSessions("id = ?", principal.SessionID)
 	})
 }
 
@@ -63,7 +63,7 @@ func LockCaller(tx *Tx, principal Principal) (User, error) {
 // RevokeAccess ends the locked user's sessions and unfinished flows, and the
 // trust of every device.
 func RevokeAccess(tx *Tx, user User) error {
-	if err := tx.endSessions(user.BusinessID, "user_id = ?", user.ID); err != nil {
+	if err := tx.endSessions("user_id = ?", user.ID); err != nil {
 		return err
 	}
 	if err := tx.Where("user_id = ?", user.ID).Delete(&device{}).Error; err != nil {
@@ -109,14 +109,14 @@ func lockSession(tx *Tx, principal Principal) (User, session, error) {
 	return user, current, nil
 }
 
-// endSessions deletes the sessions that match condition, all of which belong to businessID.
-func (tx *Tx) endSessions(businessID uuid.UUID, condition string, values ...any) error {
+// endSessions deletes the sessions that match condition.
+func (tx *Tx) endSessions(condition string, values ...any) error {
 	var ended []session
 	if err := tx.Clauses(clause.Returning{}).Where(condition, values...).Delete(&ended).Error; err != nil {
 		return fmt.Errorf("end sessions: %w", err)
 	}
 	for _, row := range ended {
-		tx.endedSessionIDs[businessID] = append(tx.endedSessionIDs[businessID], row.ID)
+		tx.endedSessionIDs = append(tx.endedSessionIDs, row.ID)
 	}
 	return nil
 }
