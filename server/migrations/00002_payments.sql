@@ -6,6 +6,14 @@ CREATE TABLE verified_vpas (
     verified_at timestamptz NOT NULL
 );
 
+-- Verification requests that the provider has not accepted yet.
+CREATE TABLE vpa_submissions (
+    id              uuid PRIMARY KEY REFERENCES businesses ON DELETE CASCADE,
+    vpa             text NOT NULL,
+    created_at      timestamptz NOT NULL,
+    next_attempt_at timestamptz NOT NULL
+);
+
 -- No changing column is indexed and pages are half empty, so updates are HOT.
 CREATE TABLE wallets (
     business_id        uuid PRIMARY KEY REFERENCES businesses,

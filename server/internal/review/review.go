@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"bohni/server/internal/audit"
 	"bohni/server/internal/database"
 )
 
@@ -89,9 +90,10 @@ func GetItem(tx *gorm.DB, id uuid.UUID) (Item, error) {
 	return item, err
 }
 
-// ResolveItem moves the pending item id to status, in the database transaction
-// that carries out the decision. It fails if the item is already settled, so of
-// two concurrent decisions only one commits. Lock the wallet first.
+// ResolveItem moves the pending item id to status and audits that, in the
+// database transaction that carries out the decision. It fails if the item is
+// already settled, so of two concurrent decisions only one commits. Lock the
+// wallet first.
 func ResolveItem(tx *gorm.DB, id uuid.UUID, status Status, note string) error {
 	result := tx.Model(&Item{}).Where("id = ? AND status = ?", id, StatusPending).
 		Updates(map[string]any{"status": status, "resolution_note": note, "resolved_at": tx.NowFunc()})
@@ -101,7 +103,12 @@ func ResolveItem(tx *gorm.DB, id uuid.UUID, status Status, note string) error {
 	if result.RowsAffected == 0 {
 		return fmt.Errorf("review %s: %w", id, ErrAlreadySettled)
 	}
-	return nil
+	return audit.Record(tx, audit.Entry{Action: "review " + string(status), Subject: id.String(), Details: map[string]any{"note": note}})
+}
+
+// UpdateReason changes why the item id is in review.
+func UpdateReason(tx *gorm.DB, id uuid.UUID, reason string) error {
+	return tx.Model(&Item{}).Where("id = ?", id).Update("reason", reason).Error
 }
 
 // ListPendingItems returns the items that await an operator, oldest first.
