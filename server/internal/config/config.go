@@ -30,16 +30,27 @@ type Mail struct {
 	RecipientTemplate string `env:"OTP_RECIPIENT_TEMPLATE,notEmpty"`
 }
 
+// Links holds the settings of every command that builds a link to a web page.
+type Links struct {
+	PublicURL BaseURL `env:"PUBLIC_URL,notEmpty"`
+}
+
+// Operator holds the settings of the operator commands that publish live events.
+type Operator struct {
+	Database
+	Redis
+	Links
+}
+
 // Server holds the settings of `bohni serve`.
 type Server struct {
 	Database
 	Redis
 	Mail
+	Links
 
 	ListenAddress  string `env:"LISTEN_ADDRESS,notEmpty"`
 	MetricsAddress string `env:"METRICS_ADDRESS"`
-	// PublicURL has no trailing slash.
-	PublicURL BaseURL `env:"PUBLIC_URL,notEmpty"`
 
 	JWTSecret     string `env:"JWT_SECRET,notEmpty"`
 	EncryptionKey Key    `env:"ENCRYPTION_KEY,notEmpty"`
@@ -60,7 +71,7 @@ type Server struct {
 
 // Settings is a group of variables that Load can read.
 type Settings interface {
-	Database | Redis | Mail | Server
+	Database | Mail | Operator | Server
 	validate() error
 }
 

@@ -51,6 +51,10 @@ func (m Mail) validate() error {
 	)
 }
 
+func (o Operator) validate() error {
+	return errors.Join(o.Database.validate(), o.Redis.validate())
+}
+
 func (s Server) validate() error {
 	_, err := standardwebhooks.NewWebhook(s.ProviderWebhookSecret)
 	isWebhookSecret := err == nil && strings.HasPrefix(s.ProviderWebhookSecret, "whsec_")

@@ -5,6 +5,7 @@ package database
 import (
 	"context"
 	"fmt"
+	"maps"
 	"strconv"
 	"time"
 
@@ -33,16 +34,23 @@ const (
 
 // Open connects to PostgreSQL. GORM's automatic timestamps come from timeSource.
 func Open(settings config.Database, timeSource clock.Clock) (*gorm.DB, error) {
-	connection, err := parseConnection(settings.DatabaseURL)
+	return OpenPool(settings.DatabaseURL, settings.DatabasePoolSize, nil, timeSource)
+}
+
+// OpenPool is Open for a pool of size connections whose sessions have the given
+// run-time parameters.
+func OpenPool(databaseURL string, size int, parameters map[string]string, timeSource clock.Clock) (*gorm.DB, error) {
+	connection, err := parseConnection(databaseURL)
 	if err != nil {
 		return nil, err
 	}
 	connection.RuntimeParams["statement_timeout"] = formatMilliseconds(StatementTimeout)
 	connection.RuntimeParams["idle_in_transaction_session_timeout"] = formatMilliseconds(idleTransactionTimeout)
+	maps.Copy(connection.RuntimeParams, parameters)
 
 	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(scanTimestampsInUTC))
-	pool.SetMaxOpenConns(settings.DatabasePoolSize)
-	pool.SetMaxIdleConns(settings.DatabasePoolSize)
+	pool.SetMaxOpenConns(size)
+	pool.SetMaxIdleConns(size)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
 

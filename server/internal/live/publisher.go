@@ -73,7 +73,7 @@ func (p *Publisher) CloseSessions(sessionIDs ...uuid.UUID) {
 	p.wake()
 }
 
-// Run sends queued events until ctx is cancelled, then flushes once more.
+// Run sends queued events until ctx is cancelled. Call Flush afterwards.
 func (p *Publisher) Run(ctx context.Context) {
 	flushContext := context.WithoutCancel(ctx)
 	isFailing := false
@@ -93,9 +93,6 @@ func (p *Publisher) Run(ctx context.Context) {
 		} else {
 			clock.Sleep(ctx, batchInterval)
 		}
-	}
-	if err := p.Flush(flushContext); err != nil {
-		p.logger.Warn("live events not published before shutdown", "error", err)
 	}
 }
 

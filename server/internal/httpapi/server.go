@@ -1,0 +1,24 @@
+// Package httpapi serves the operations of the OpenAPI contract. The middleware
+// authenticates, authorizes and validates each request from the contract, so a
+// handler only calls one domain method and encodes its result.
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"bohni/server/api"
+	"bohni/server/internal/auth"
+	"bohni/server/internal/config"
+	"bohni/server/internal/live"
+)
+
+// Server implements the generated interface, with one field per domain service.
+type Server struct {
+	api.StrictServerInterface
+
+	Settings config.Server
+	DB       *gorm.DB
+	Hub      *live.Hub
+
+	Auth *auth.Service
+}
