@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"bohni/server/api"
-	"bohni/server/internal/upi"
+	"bohni/server/internal/input"
 )
 
 // Transaction is one attempted or completed movement of money.
@@ -56,7 +56,7 @@ func (t Transaction) ToAPI() api.Transaction {
 		SettledAt:       t.SettledAt,
 	}
 	if t.RequestID != nil {
-		converted.RequestID = new(upi.FormatRequestID(*t.RequestID))
+		converted.RequestID = new(input.FormatRequestID(*t.RequestID))
 	}
 	return converted
 }

@@ -2,12 +2,13 @@
 package upi
 
 import (
-	"encoding/hex"
 	"fmt"
 	"net/url"
 	"strings"
 
 	"github.com/google/uuid"
+
+	"bohni/server/internal/input"
 )
 
 // refusedNoteCharacters are the characters that providers reject in tn.
@@ -28,13 +29,7 @@ func BuildStaticURI(payee Payee, note string) string {
 // positive, under requestID.
 func BuildDynamicURI(payee Payee, note string, amountPaise int64, requestID uuid.UUID) string {
 	return fmt.Sprintf("%s&am=%d.%02d&cu=INR%s&tr=%s",
-		formatPayee(payee), amountPaise/100, amountPaise%100, formatNote(note), FormatRequestID(requestID))
-}
-
-// FormatRequestID returns id as 32 hex digits, because tr allows at most 35
-// alphanumeric characters.
-func FormatRequestID(id uuid.UUID) string {
-	return hex.EncodeToString(id[:])
+		formatPayee(payee), amountPaise/100, amountPaise%100, formatNote(note), input.FormatRequestID(requestID))
 }
 
 // formatPayee keeps the @ of pa literal, because some payer apps misread %40.
