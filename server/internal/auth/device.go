@@ -91,7 +91,7 @@ func deleteDevice(tx *Tx, user User, deviceID uuid.UUID) error {
 	return nil
 }
 
-func trustDevice(tx *Tx, userID uuid.UUID, identity DeviceIdentity, now time.Time) (uuid.UUID, error) {
+func trustDevice(tx *gorm.DB, userID uuid.UUID, identity DeviceIdentity, now time.Time) (uuid.UUID, error) {
 	var trusted device
 	err := tx.Raw(`
 		INSERT INTO devices (id, user_id, fingerprint, name, last_used_at) VALUES (?, ?, ?, ?, ?)

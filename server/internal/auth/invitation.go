@@ -42,7 +42,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, request api.AcceptInvita
 		if err := storePassword(tx, user, hash); err != nil {
 			return err
 		}
-		started, err = s.StartSession(tx, user.ID, identity)
+		started, err = s.StartSession(tx.DB, user.ID, identity)
 		return err
 	})
 	return started, err

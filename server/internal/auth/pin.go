@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
@@ -75,7 +76,11 @@ func (s *Service) checkCallerPIN(tx *Tx, principal Principal, field, pin string)
 	if err != nil {
 		return User{}, err
 	}
-	err = s.checkPIN(tx, user, field, pin)
+	err = s.checkPIN(tx, user, pin)
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Code == api.ErrorCodeWrongPIN {
+		// A field error is answered with 422, which leaves the app signed in.
+		return User{}, refusal.WithField(field, api.FieldErrorCodeWrongPIN)
+	}
 	if apperror.HasCode(err, api.ErrorCodePINAttemptsExhausted) {
 		if err := tx.endSessions("id = ?", principal.SessionID); err != nil {
 			return User{}, err
@@ -85,7 +90,7 @@ func (s *Service) checkCallerPIN(tx *Tx, principal Principal, field, pin string)
 }
 
 // checkPIN counts one attempt against the locked user.
-func (s *Service) checkPIN(tx *Tx, user User, field, pin string) error {
+func (s *Service) checkPIN(tx *Tx, user User, pin string) error {
 	if err := user.checkPINUsable(); err != nil {
 		return err
 	}
@@ -102,7 +107,7 @@ func (s *Service) checkPIN(tx *Tx, user User, field, pin string) error {
 	if failedCount >= MaxPINAttempts {
 		return errPINAttemptsExhausted
 	}
-	return errWrongPIN.WithField(field, api.FieldErrorCodeWrongPIN).WithAttemptsLeft(MaxPINAttempts - failedCount)
+	return errWrongPIN.WithAttemptsLeft(MaxPINAttempts - failedCount)
 }
 
 func (u User) checkPINUsable() error {

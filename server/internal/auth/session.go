@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"bohni/server/api"
@@ -32,7 +33,7 @@ type session struct {
 }
 
 // StartSession trusts the device and starts a session on it.
-func (s *Service) StartSession(tx *Tx, userID uuid.UUID, identity DeviceIdentity) (api.Session, error) {
+func (s *Service) StartSession(tx *gorm.DB, userID uuid.UUID, identity DeviceIdentity) (api.Session, error) {
 	now := s.clock.Now()
 	deviceID, err := trustDevice(tx, userID, identity, now)
 	if err != nil {

@@ -54,10 +54,10 @@ func (s *Service) FinishSignInWithPIN(ctx context.Context, request api.VerifyPIN
 		if !isTrusted {
 			return errStepExpired
 		}
-		if err := s.checkPIN(tx, user, "pin", pin); err != nil {
+		if err := s.checkPIN(tx, user, pin); err != nil {
 			return err
 		}
-		started, err = s.StartSession(tx, user.ID, identity)
+		started, err = s.StartSession(tx.DB, user.ID, identity)
 		return err
 	})
 	return started, err
@@ -85,7 +85,7 @@ func (s *Service) FinishSignInWithOTP(ctx context.Context, request api.VerifyOTP
 		if err := UpdateUser(tx, user.ID, columns); err != nil {
 			return err
 		}
-		started, err = s.StartSession(tx, user.ID, identity)
+		started, err = s.StartSession(tx.DB, user.ID, identity)
 		return err
 	})
 	return started, err

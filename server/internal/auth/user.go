@@ -76,6 +76,15 @@ func LockUser(tx *Tx, id uuid.UUID) (User, error) {
 	return FindUser(tx.withUserLock(), id)
 }
 
+// LockBusinessUsers is LockUser for every user of the business.
+func LockBusinessUsers(tx *Tx, businessID uuid.UUID) ([]User, error) {
+	var users []User
+	if err := tx.withUserLock().Where("business_id = ? AND deleted_at IS NULL", businessID).Order("id").Find(&users).Error; err != nil {
+		return nil, fmt.Errorf("lock users of business %s: %w", businessID, err)
+	}
+	return users, nil
+}
+
 // withUserLock does not block inserts of rows that refer to the user.
 func (tx *Tx) withUserLock() *gorm.DB {
 	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})

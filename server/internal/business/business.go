@@ -72,3 +72,11 @@ func NewPaymentToken() string {
 func BuildPaymentURL(publicURL, paymentToken string) string {
 	return publicURL + "/pay/" + paymentToken
 }
+
+// Update writes the named columns of b, including zero values.
+func (b *Business) Update(tx *gorm.DB, columns ...string) error {
+	if err := tx.Model(b).Select(columns).Updates(b).Error; err != nil {
+		return fmt.Errorf("update business %s: %w", b.ID, err)
+	}
+	return nil
+}

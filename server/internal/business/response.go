@@ -2,6 +2,7 @@ package business
 
 import (
 	"bohni/server/api"
+	"bohni/server/internal/live"
 	"bohni/server/internal/upi"
 )
 
@@ -20,4 +21,9 @@ func (b Business) ToAPI(publicURL string) api.Business {
 		StaticPaymentURL: BuildPaymentURL(publicURL, b.PaymentToken),
 		CreatedAt:        b.CreatedAt,
 	}
+}
+
+// NewUpdatedEvent returns the live event that reports the current state of b to its users.
+func (b Business) NewUpdatedEvent(publicURL string) live.Event {
+	return live.Event{BusinessID: b.ID, Type: live.BusinessUpdated, Data: b.ToAPI(publicURL)}
 }

@@ -29,7 +29,7 @@ const (
 
 var (
 	// ErrWrongCode refuses a code that does not match.
-	ErrWrongCode         = apperror.New(api.ErrorCodeWrongOTP, "otp is wrong").WithField("otp", api.FieldErrorCodeWrongOTP)
+	ErrWrongCode         = apperror.New(api.ErrorCodeWrongOTP, "otp is wrong")
 	errExpired           = apperror.New(api.ErrorCodeOTPExpired, "otp has expired or was never sent")
 	errAttemptsExhausted = apperror.New(api.ErrorCodeOTPAttemptsExhausted, "otp has no attempts left").WithAttemptsLeft(0)
 )
@@ -102,9 +102,9 @@ func (s *Service) Verify(tx *gorm.DB, subjectID uuid.UUID, purpose Purpose, code
 	return current.Mobile, nil
 }
 
-// Revoke deletes every code of the subject.
+// Revoke expires every code of the subject. The used quota stays used.
 func Revoke(tx *gorm.DB, subjectID uuid.UUID) error {
-	if err := tx.Where("subject_id = ?", subjectID).Delete(&sentCode{}).Error; err != nil {
+	if err := tx.Model(&sentCode{}).Where("subject_id = ?", subjectID).Update("expires_at", gorm.Expr("sent_at")).Error; err != nil {
 		return fmt.Errorf("revoke otps: %w", err)
 	}
 	return nil

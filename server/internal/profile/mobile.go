@@ -1,0 +1,124 @@
+package profile
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"bohni/server/api"
+	"bohni/server/internal/apperror"
+	"bohni/server/internal/auth"
+	"bohni/server/internal/business"
+	"bohni/server/internal/input"
+	"bohni/server/internal/live"
+	"bohni/server/internal/notice"
+	"bohni/server/internal/otp"
+)
+
+var otpFieldCodes = map[api.ErrorCode]api.FieldErrorCode{
+	api.ErrorCodeWrongOTP:             api.FieldErrorCodeWrongOTP,
+	api.ErrorCodeOTPExpired:           api.FieldErrorCodeInvalid,
+	api.ErrorCodeOTPAttemptsExhausted: api.FieldErrorCodeInvalid,
+}
+
+// StartMobileVerification sends a code to the caller's current mobile number.
+func (s *Service) StartMobileVerification(ctx context.Context, principal auth.Principal) (api.OTPDelivery, error) {
+	user, err := auth.FindUser(s.options.DB.WithContext(ctx), principal.UserID)
+	if err != nil {
+		return api.OTPDelivery{}, err
+	}
+	return s.options.OTPs.Send(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileVerification, Mobile: user.Mobile, AllowReuse: true})
+}
+
+// ConfirmMobileVerification marks the caller's mobile number as verified.
+func (s *Service) ConfirmMobileVerification(ctx context.Context, principal auth.Principal, rawCode string) (api.Me, error) {
+	return s.confirmCode(ctx, principal, rawCode, func(tx *auth.Tx, user auth.User, code string) error {
+		return s.options.Auth.VerifyUserOTP(tx, user, otp.PurposeMobileVerification, code)
+	})
+}
+
+// StartMobileChange checks the password and the PIN, and sends a code to the new number.
+func (s *Service) StartMobileChange(ctx context.Context, principal auth.Principal, request api.MobileChangeRequest) (api.OTPDelivery, error) {
+	user, err := auth.FindUser(s.options.DB.WithContext(ctx), principal.UserID)
+	if err != nil {
+		return api.OTPDelivery{}, err
+	}
+	form := input.NewForm()
+	mobile := form.Read("mobile", request.Mobile, input.ParseMobile)
+	password := form.Read("password", request.Password, input.ParsePassword)
+	pin := form.Read("pin", request.PIN, input.ParsePIN)
+	if mobile == user.Mobile {
+		form.Add("mobile", api.FieldErrorCodeUnchanged)
+	}
+	if err := form.ToError(); err != nil {
+		return api.OTPDelivery{}, err
+	}
+	if err := s.options.Auth.ConfirmPassword(ctx, principal, "password", password); err != nil {
+		return api.OTPDelivery{}, err
+	}
+	if err := s.options.Auth.ConfirmPIN(ctx, principal, "pin", pin); err != nil {
+		return api.OTPDelivery{}, err
+	}
+	return s.options.OTPs.Send(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileChange, Mobile: mobile, AllowReuse: true})
+}
+
+// ConfirmMobileChange switches to the number that received the code.
+func (s *Service) ConfirmMobileChange(ctx context.Context, principal auth.Principal, rawCode string) (api.Me, error) {
+	me, err := s.confirmCode(ctx, principal, rawCode, func(tx *auth.Tx, user auth.User, code string) error {
+		mobile, err := s.options.OTPs.Verify(tx.DB, user.ID, otp.PurposeMobileChange, code)
+		if err != nil {
+			return err
+		}
+		return ReplaceMobile(tx, s.options.Notices, user, mobile, true)
+	})
+	if err != nil {
+		return api.Me{}, err
+	}
+	s.options.Notices.StartDelivery()
+	if principal.IsOwner() {
+		s.options.Publisher.Publish(live.Event{BusinessID: principal.BusinessID, Type: live.BusinessUpdated, Data: me.Business})
+	}
+	return me, nil
+}
+
+// ReplaceMobile changes the number of the locked user, and of the business if
+// they own it. It voids the codes sent so far and tells the previous number.
+func ReplaceMobile(tx *auth.Tx, notices *notice.Service, user auth.User, mobile string, isVerified bool) error {
+	if err := auth.UpdateUser(tx, user.ID, map[string]any{"mobile": mobile, "mobile_verified": isVerified}); err != nil {
+		return err
+	}
+	if user.Role == api.RoleOwner {
+		owned := business.Business{ID: user.BusinessID, Mobile: mobile}
+		if err := owned.Update(tx.DB, "mobile"); err != nil {
+			return err
+		}
+	}
+	if err := auth.CancelFlows(tx, user.ID); err != nil {
+		return err
+	}
+	change := fmt.Sprintf("The mobile number of your Bohni account was changed to one ending in %s.", otp.GetLastDigits(mobile))
+	return notices.Queue(tx.DB, user.Mobile, change)
+}
+
+// confirmCode runs verify with the caller locked. It reports a refused code as a
+// field error, which is answered with 422 and leaves the app signed in.
+func (s *Service) confirmCode(ctx context.Context, principal auth.Principal, rawCode string, verify func(tx *auth.Tx, user auth.User, code string) error) (api.Me, error) {
+	code, err := input.ReadField("otp", rawCode, input.ParseOTP)
+	if err != nil {
+		return api.Me{}, err
+	}
+	err = s.options.Auth.RunTransaction(ctx, func(tx *auth.Tx) error {
+		user, err := auth.LockCaller(tx, principal)
+		if err != nil {
+			return err
+		}
+		return verify(tx, user, code)
+	})
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok && otpFieldCodes[refusal.Code] != "" {
+		return api.Me{}, refusal.WithField("otp", otpFieldCodes[refusal.Code])
+	}
+	if err != nil {
+		return api.Me{}, err
+	}
+	return s.GetMe(ctx, principal)
+}
