@@ -7,10 +7,9 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"slices"
 	"sync"
 	"time"
-
-	"github.com/gin-gonic/gin"
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
@@ -20,6 +19,7 @@ import (
 	"bohni/server/internal/httpapi"
 	"bohni/server/internal/jobs"
 	"bohni/server/internal/live"
+	"bohni/server/internal/mail"
 	"bohni/server/internal/metrics"
 	"bohni/server/internal/provider"
 	"bohni/server/internal/ratelimit"
@@ -47,6 +47,13 @@ type App struct {
 	Services *httpapi.Server
 	Jobs     *jobs.Runner
 	Metrics  *metrics.Metrics
+
+	options     Options
+	sender      *mail.Sender
+	provider    *provider.Client
+	authLimiter *ratelimit.Limiter
+	// closers run in reverse order when the instance closes.
+	closers []func() error
 }
 
 // New connects to PostgreSQL and wires an instance. The caller must call Close.
@@ -63,8 +70,9 @@ func New(options Options) (*App, error) {
 		Services: &httpapi.Server{Settings: settings, DB: operator.DB},
 		Jobs:     jobs.NewRunner(operator.redis, settings.RedisKeyPrefix, options.Logger, instruments),
 		Metrics:  instruments,
+		options:  options,
 	}
-	if err := instance.wire(options); err != nil {
+	if err := instance.wire(); err != nil {
 		return nil, errors.Join(err, instance.Close())
 	}
 	return instance, nil
@@ -79,23 +87,39 @@ func (a *App) RunLive(ctx context.Context) {
 	tasks.Wait()
 }
 
-func (a *App) wire(options Options) error {
-	signer, err := provider.NewSigner(options.Settings.ProviderWebhookSecret)
+// Close stops the services and closes the connections.
+func (a *App) Close() error {
+	var failures error
+	for _, closeService := range slices.Backward(a.closers) {
+		failures = errors.Join(failures, closeService())
+	}
+	return errors.Join(failures, a.Operator.Close())
+}
+
+func (a *App) wire() error {
+	settings := a.options.Settings
+	signer, err := provider.NewSigner(settings.ProviderWebhookSecret)
 	if err != nil {
 		return err
 	}
-	if err := a.wireServices(options, provider.NewClient(options.Settings.ProviderURL, signer)); err != nil {
+	a.provider = provider.NewClient(settings.ProviderURL, signer)
+	a.authLimiter = ratelimit.New(settings.AuthRateLimitPerMinute, a.Clock)
+	if a.sender, err = mail.NewSender(settings.Mail); err != nil {
 		return err
 	}
-	a.Services.Hub = a.newHub(options.Settings.RedisKeyPrefix, a.Services.Auth)
+	for _, wireServices := range []func() error{a.wireAccounts, a.wirePayments, a.wireMoney} {
+		if err := wireServices(); err != nil {
+			return err
+		}
+	}
+	a.Services.Hub = a.newHub(settings.RedisKeyPrefix, a.Services.Auth)
 
-	authLimiter := ratelimit.New(options.Settings.AuthRateLimitPerMinute, a.Clock)
 	a.Handler, err = httpapi.NewRouter(a.Services, httpapi.RouterOptions{
 		Logger:      a.Logger,
 		Metrics:     a.Metrics,
 		Signer:      signer,
-		AuthLimiter: authLimiter,
-		MountPages:  func(gin.IRouter) {},
+		AuthLimiter: a.authLimiter,
+		MountPages:  a.mountPages,
 	})
 	return err
 }

@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"bohni/server/api"
-	"bohni/server/internal/auth"
 	"bohni/server/internal/config"
 	"bohni/server/internal/live"
 )
@@ -20,5 +19,7 @@ type Server struct {
 	DB       *gorm.DB
 	Hub      *live.Hub
 
-	Auth *auth.Service
+	AccountServices
+	PaymentServices
+	MoneyServices
 }

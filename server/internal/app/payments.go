@@ -1,0 +1,6 @@
+package app
+
+// wirePayments builds the services and jobs of collections and confirmations.
+func (a *App) wirePayments() error {
+	return nil
+}

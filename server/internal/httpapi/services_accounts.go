@@ -1,0 +1,8 @@
+package httpapi
+
+import "bohni/server/internal/auth"
+
+// AccountServices is embedded in Server.
+type AccountServices struct {
+	Auth *auth.Service
+}

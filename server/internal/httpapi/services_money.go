@@ -1,0 +1,5 @@
+package httpapi
+
+// MoneyServices is embedded in Server.
+type MoneyServices struct {
+}

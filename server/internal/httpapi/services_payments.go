@@ -1,0 +1,5 @@
+package httpapi
+
+// PaymentServices is embedded in Server.
+type PaymentServices struct {
+}
