@@ -1,6 +1,47 @@
 package app
 
-// wirePayments builds the services and jobs of collections and confirmations.
+import (
+	"context"
+
+	"bohni/server/internal/collection"
+	"bohni/server/internal/confirmation"
+	"bohni/server/internal/ledger"
+	"bohni/server/internal/review"
+	"bohni/server/internal/vpa"
+)
+
+// GetConfirmationDependencies returns what the confirmation services need.
+func (o *Operator) GetConfirmationDependencies() confirmation.Dependencies {
+	return confirmation.Dependencies{DB: o.DB, Clock: o.Clock, Publisher: o.Publisher, PublicURL: o.PublicURL}
+}
+
 func (a *App) wirePayments() error {
+	dependencies := a.GetConfirmationDependencies()
+	confirmations, err := confirmation.OpenService(dependencies, a.options.Settings.Database, a.Metrics.Confirmations)
+	if err != nil {
+		return err
+	}
+	a.closers = append(a.closers, confirmations.Close)
+
+	a.Services.Confirmations = confirmations
+	a.Services.Ledger = ledger.NewService(a.DB, a.Clock)
+	a.Services.Collections = collection.NewService(a.DB, a.Clock, a.Publisher, a.PublicURL)
+	a.Services.VPAs = &vpa.Service{
+		DB:          a.DB,
+		Clock:       a.Clock,
+		Provider:    a.provider,
+		Publisher:   a.Publisher,
+		PublicURL:   a.PublicURL,
+		StartCredit: a.Jobs.NewTrigger(confirmation.CreditJobName),
+	}
+
+	a.Jobs.Register(collection.ExpiryJobName, collection.ExpiryJobInterval, a.Services.Collections.ExpireRequests)
+	a.Jobs.Register(vpa.SubmitJobName, vpa.SubmitJobInterval, a.Services.VPAs.SubmitVerifications)
+	a.Jobs.Register(confirmation.CreditJobName, confirmation.CreditJobInterval, confirmation.NewReviewService(dependencies).CreditVerifiedPayments)
+	a.Metrics.RegisterQueryGauge(a.Logger, "bohni_reviews_pending", "Provider messages that await an operator.",
+		func(ctx context.Context) (float64, error) {
+			count, err := review.CountPendingItems(ctx, a.DB)
+			return float64(count), err
+		})
 	return nil
 }
