@@ -2,14 +2,30 @@ package app
 
 import (
 	"bohni/server/internal/auth"
+	"bohni/server/internal/backoffice"
+	"bohni/server/internal/deletion"
+	"bohni/server/internal/httpapi"
+	"bohni/server/internal/notice"
 	"bohni/server/internal/otp"
+	"bohni/server/internal/profile"
+	"bohni/server/internal/registration"
+	"bohni/server/internal/staff"
+	"bohni/server/internal/vpa"
 )
 
-// wireAccounts builds the services and jobs of sign-in, profile and staff.
+// wireAccounts builds the services and jobs of sign-in, profile, staff and deletion.
 func (a *App) wireAccounts() error {
 	settings := a.options.Settings
+	triggerVPASubmission := a.Jobs.NewTrigger(vpa.SubmitJobName)
 	otps := otp.NewService(a.DB, a.Clock, a.sender, settings.EncryptionKey)
-	a.Services.Auth = auth.NewService(auth.Options{
+	notices := notice.NewService(notice.Options{
+		DB:              a.DB,
+		Clock:           a.Clock,
+		Sender:          a.sender,
+		SupportContact:  settings.SupportContact,
+		TriggerDelivery: a.Jobs.NewTrigger(notice.DeliveryJobName),
+	})
+	authService := auth.NewService(auth.Options{
 		DB:               a.DB,
 		Clock:            a.Clock,
 		OTPs:             otps,
@@ -18,5 +34,37 @@ func (a *App) wireAccounts() error {
 		PasswordHashCost: a.options.BcryptCost,
 		CloseSockets:     a.Publisher.CloseSessions,
 	})
+	a.Services.AccountServices = httpapi.AccountServices{
+		Auth:               authService,
+		CredentialResetter: backoffice.NewCredentialResetter(authService, otps, notices),
+		Deletion: deletion.NewService(deletion.Options{
+			DB:             a.DB,
+			Clock:          a.Clock,
+			Auth:           authService,
+			Notices:        notices,
+			RetentionYears: settings.RetentionYears,
+		}),
+		Notices: notices,
+		Profile: profile.NewService(profile.Options{
+			DB:                   a.DB,
+			Clock:                a.Clock,
+			Auth:                 authService,
+			OTPs:                 otps,
+			Notices:              notices,
+			Publisher:            a.Publisher,
+			PublicURL:            string(a.PublicURL),
+			TriggerVPASubmission: triggerVPASubmission,
+		}),
+		Registration: registration.NewService(registration.Options{
+			DB:                   a.DB,
+			Clock:                a.Clock,
+			Auth:                 authService,
+			TriggerVPASubmission: triggerVPASubmission,
+		}),
+		Staff: staff.NewService(a.DB, a.Clock, authService, otps),
+	}
+	a.Jobs.Register(auth.CleanupJobName, auth.CleanupJobInterval, authService.DeleteExpired)
+	a.Jobs.Register(notice.DeliveryJobName, notice.DeliveryJobInterval, notices.DeliverPending)
+	a.Jobs.Register(deletion.PurgeJobName, deletion.PurgeJobInterval, a.Services.Deletion.PurgeExpired)
 	return nil
 }

@@ -8,8 +8,8 @@ import (
 
 // The job that runs DeleteExpired.
 const (
-	CleanupJob      = "auth:delete-expired"
-	CleanupInterval = 5 * time.Minute
+	CleanupJobName     = "auth:delete-expired"
+	CleanupJobInterval = 5 * time.Minute
 )
 
 // DeleteExpired deletes the codes, steps, sessions and counters that have no

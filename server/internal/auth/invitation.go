@@ -29,7 +29,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, request api.AcceptInvita
 	}
 	var started api.Session
 	err = s.RunTransaction(ctx, func(tx *Tx) error {
-		user, err := allowUnknown(FindUserByUsername(tx.withUserLock(), username))
+		user, err := allowUnknown(LockUserByUsername(tx, username))
 		if err != nil {
 			return err
 		}

@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"errors"
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
@@ -76,11 +75,7 @@ func (s *Service) checkCallerPIN(tx *Tx, principal Principal, field, pin string)
 	if err != nil {
 		return User{}, err
 	}
-	err = s.checkPIN(tx, user, pin)
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Code == api.ErrorCodeWrongPIN {
-		// A field error is answered with 422, which leaves the app signed in.
-		return User{}, refusal.WithField(field, api.FieldErrorCodeWrongPIN)
-	}
+	err = s.checkPIN(tx, user, field, pin)
 	if apperror.HasCode(err, api.ErrorCodePINAttemptsExhausted) {
 		if err := tx.endSessions("id = ?", principal.SessionID); err != nil {
 			return User{}, err
@@ -90,7 +85,7 @@ func (s *Service) checkCallerPIN(tx *Tx, principal Principal, field, pin string)
 }
 
 // checkPIN counts one attempt against the locked user.
-func (s *Service) checkPIN(tx *Tx, user User, pin string) error {
+func (s *Service) checkPIN(tx *Tx, user User, field, pin string) error {
 	if err := user.checkPINUsable(); err != nil {
 		return err
 	}
@@ -107,7 +102,7 @@ func (s *Service) checkPIN(tx *Tx, user User, pin string) error {
 	if failedCount >= MaxPINAttempts {
 		return errPINAttemptsExhausted
 	}
-	return errWrongPIN.WithAttemptsLeft(MaxPINAttempts - failedCount)
+	return errWrongPIN.WithField(field, api.FieldErrorCodeWrongPIN).WithAttemptsLeft(MaxPINAttempts - failedCount)
 }
 
 func (u User) checkPINUsable() error {

@@ -68,7 +68,7 @@ func (s *Service) CompleteRecovery(ctx context.Context, request api.CompleteReco
 	}
 	var started api.Session
 	err = s.UseStep(ctx, request.StepToken, stepRecoveryPIN, func(tx *Tx, user User, identity DeviceIdentity) (err error) {
-		if err := s.checkPIN(tx, user, pin); err != nil {
+		if err := s.checkPIN(tx, user, "pin", pin); err != nil {
 			return err
 		}
 		if err := RevokeAccess(tx, user); err != nil {

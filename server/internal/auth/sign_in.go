@@ -54,7 +54,7 @@ func (s *Service) FinishSignInWithPIN(ctx context.Context, request api.VerifyPIN
 		if !isTrusted {
 			return errStepExpired
 		}
-		if err := s.checkPIN(tx, user, pin); err != nil {
+		if err := s.checkPIN(tx, user, "pin", pin); err != nil {
 			return err
 		}
 		started, err = s.StartSession(tx.DB, user.ID, identity)

@@ -76,6 +76,11 @@ func LockUser(tx *Tx, id uuid.UUID) (User, error) {
 	return FindUser(tx.withUserLock(), id)
 }
 
+// LockUserByUsername is LockUser for a normalized username.
+func LockUserByUsername(tx *Tx, username string) (User, error) {
+	return FindUserByUsername(tx.withUserLock(), username)
+}
+
 // LockBusinessUsers is LockUser for every user of the business.
 func LockBusinessUsers(tx *Tx, businessID uuid.UUID) ([]User, error) {
 	var users []User

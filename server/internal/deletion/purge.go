@@ -15,8 +15,8 @@ import (
 
 // The job that runs PurgeExpired.
 const (
-	PurgeJob      = "deletion:purge"
-	PurgeInterval = 6 * time.Hour
+	PurgeJobName     = "deletion:purge"
+	PurgeJobInterval = 6 * time.Hour
 )
 
 // PurgeExpired erases the businesses and cashiers whose retention period has

@@ -19,8 +19,8 @@ import (
 
 // The job that runs DeliverPending.
 const (
-	DeliveryJob      = "notice:deliver"
-	DeliveryInterval = 30 * time.Second
+	DeliveryJobName     = "notice:deliver"
+	DeliveryJobInterval = 30 * time.Second
 )
 
 const (
@@ -45,7 +45,7 @@ type Options struct {
 	Clock          clock.Clock
 	Sender         *mail.Sender
 	SupportContact string
-	// TriggerDelivery requests a run of DeliveryJob.
+	// TriggerDelivery requests a run of DeliveryJobName.
 	TriggerDelivery func()
 }
 

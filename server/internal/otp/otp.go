@@ -29,7 +29,7 @@ const (
 
 var (
 	// ErrWrongCode refuses a code that does not match.
-	ErrWrongCode         = apperror.New(api.ErrorCodeWrongOTP, "otp is wrong")
+	ErrWrongCode         = apperror.New(api.ErrorCodeWrongOTP, "otp is wrong").WithField("otp", api.FieldErrorCodeWrongOTP)
 	errExpired           = apperror.New(api.ErrorCodeOTPExpired, "otp has expired or was never sent")
 	errAttemptsExhausted = apperror.New(api.ErrorCodeOTPAttemptsExhausted, "otp has no attempts left").WithAttemptsLeft(0)
 )

@@ -2,11 +2,9 @@ package profile
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"bohni/server/api"
-	"bohni/server/internal/apperror"
 	"bohni/server/internal/auth"
 	"bohni/server/internal/business"
 	"bohni/server/internal/input"
@@ -14,12 +12,6 @@ import (
 	"bohni/server/internal/notice"
 	"bohni/server/internal/otp"
 )
-
-var otpFieldCodes = map[api.ErrorCode]api.FieldErrorCode{
-	api.ErrorCodeWrongOTP:             api.FieldErrorCodeWrongOTP,
-	api.ErrorCodeOTPExpired:           api.FieldErrorCodeInvalid,
-	api.ErrorCodeOTPAttemptsExhausted: api.FieldErrorCodeInvalid,
-}
 
 // StartMobileVerification sends a code to the caller's current mobile number.
 func (s *Service) StartMobileVerification(ctx context.Context, principal auth.Principal) (api.OTPDelivery, error) {
@@ -100,8 +92,7 @@ func ReplaceMobile(tx *auth.Tx, notices *notice.Service, user auth.User, mobile 
 	return notices.Queue(tx.DB, user.Mobile, change)
 }
 
-// confirmCode runs verify with the caller locked. It reports a refused code as a
-// field error, which is answered with 422 and leaves the app signed in.
+// confirmCode runs verify with the caller locked and returns the updated profile.
 func (s *Service) confirmCode(ctx context.Context, principal auth.Principal, rawCode string, verify func(tx *auth.Tx, user auth.User, code string) error) (api.Me, error) {
 	code, err := input.ReadField("otp", rawCode, input.ParseOTP)
 	if err != nil {
@@ -114,9 +105,6 @@ func (s *Service) confirmCode(ctx context.Context, principal auth.Principal, raw
 		}
 		return verify(tx, user, code)
 	})
-	if refusal, ok := errors.AsType[*apperror.Error](err); ok && otpFieldCodes[refusal.Code] != "" {
-		return api.Me{}, refusal.WithField("otp", otpFieldCodes[refusal.Code])
-	}
 	if err != nil {
 		return api.Me{}, err
 	}
