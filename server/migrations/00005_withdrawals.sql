@@ -1,7 +1,7 @@
 -- +goose Up
 CREATE TABLE bank_accounts (
     id                       uuid PRIMARY KEY,
-    business_id              uuid NOT NULL REFERENCES businesses,
+    business_id              uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
     holder_name              text NOT NULL,
     -- AES-256-GCM, authenticated together with id.
     encrypted_account_number bytea NOT NULL,
@@ -24,7 +24,7 @@ CREATE TABLE withdrawals (
     request_id      uuid NOT NULL CONSTRAINT withdrawals_one_per_request UNIQUE,
     business_id     uuid NOT NULL REFERENCES businesses,
     bank_account_id uuid NOT NULL REFERENCES bank_accounts,
-    transaction_id  uuid NOT NULL UNIQUE REFERENCES transactions,
+    transaction_id  uuid NOT NULL UNIQUE REFERENCES transactions ON DELETE CASCADE,
     amount_paise    bigint NOT NULL CHECK (amount_paise > 0),
     status          text NOT NULL CHECK (status IN ('requested', 'processing', 'paid', 'rejected', 'reversed')),
     bank_ref        text,

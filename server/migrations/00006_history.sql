@@ -11,20 +11,39 @@ CREATE INDEX transactions_by_kind ON transactions (business_id, type, status, cr
 
 CREATE INDEX transactions_by_amount ON transactions (business_id, amount_paise, created_at, id);
 
--- Returns the business id and the three characters that start at each position
--- of the note. Unlike pg_trgm, this covers punctuation, Devanagari in every
--- database locale and, by prefix match, terms of one or two characters.
+-- Returns the three characters that start at each position of the note. Unlike
+-- pg_trgm, this covers punctuation, Devanagari in every database locale and, by
+-- prefix match, terms of one or two characters. Each lexeme starts with part of
+-- the business id, so a search costs the same however many businesses there are.
 -- +goose StatementBegin
 CREATE FUNCTION get_note_trigrams(business_id uuid, note text) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
 DECLARE
+    prefix text := right(business_id::text, 8);
     lowercase_note text := lower(note);
-    lexemes text[] := ARRAY[business_id::text];
+    lexemes text[] := '{}';
 BEGIN
     FOR start_index IN 1..length(lowercase_note) LOOP
-        lexemes := lexemes || substr(lowercase_note, start_index, 3);
+        lexemes := lexemes || (prefix || substr(lowercase_note, start_index, 3));
     END LOOP;
     RETURN array_to_tsvector(lexemes);
+END
+$$;
+-- +goose StatementEnd
+
+-- Returns a query that matches get_note_trigrams of every note that contains term.
+-- +goose StatementBegin
+CREATE FUNCTION get_trigram_query(business_id uuid, term text) RETURNS tsquery
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+BEGIN
+    -- The text form of a tsvector quotes a lexeme as a tsquery needs.
+    RETURN (
+        SELECT string_agg(
+            array_to_tsvector(ARRAY[right(business_id::text, 8) || substr(lower(term), start_index, 3)])::text
+                || CASE WHEN length(term) < 3 THEN ':*' ELSE '' END,
+            ' & ')
+        FROM generate_series(1, greatest(length(term) - 2, 1)) AS start_index
+    )::tsquery;
 END
 $$;
 -- +goose StatementEnd

@@ -1,0 +1,94 @@
+package history
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"bohni/server/api"
+)
+
+// A note search first reads the newest payments in time order, which fills a
+// page at once when the text is common. It widens the window only if at least
+// minWindowMatches were found, and otherwise uses the trigram index.
+var noteWindowSizes = []int{300, 6000}
+
+const minWindowMatches = 2
+
+// searchTransactions returns the first page of the transactions that match
+// criteria and any one of terms.
+func (s *Service) searchTransactions(ctx context.Context, criteria filter, terms searchTerms) (transactionPage, error) {
+	var byAmount, byReference, byNote transactionPage
+	var err error
+	if terms.amountPaise != 0 {
+		if byAmount, err = findMatches(s.db.WithContext(ctx).Where("amount_paise = ?", terms.amountPaise), criteria); err != nil {
+			return transactionPage{}, err
+		}
+	}
+	if criteria.transactionType != "" && criteria.transactionType != api.TransactionTypeCollection {
+		return byAmount, nil
+	}
+
+	// References and notes identify payments.
+	criteria.transactionType = api.TransactionTypeCollection
+	if terms.referenceSuffix != "" {
+		if byReference, err = s.findByReference(ctx, criteria, terms.referenceSuffix); err != nil {
+			return transactionPage{}, err
+		}
+	}
+	if byNote, err = s.findByNote(ctx, criteria, terms.note); err != nil {
+		return transactionPage{}, err
+	}
+	return mergePages(criteria.pageSize, byAmount, byReference, byNote), nil
+}
+
+// findByReference reads a range of transactions_one_per_reference, which stores
+// references reversed. suffix is ASCII.
+func (s *Service) findByReference(ctx context.Context, criteria filter, suffix string) (transactionPage, error) {
+	prefix := []byte(suffix)
+	slices.Reverse(prefix)
+	condition := s.db.Where("business_id = ? AND type = 'collection' AND reverse(upi_ref) BETWEEN ? AND ?",
+		criteria.businessID, string(prefix), string(prefix)+"\U0010FFFF")
+	return findPage(s.selectFromIndex(ctx, condition), criteria)
+}
+
+func (s *Service) findByNote(ctx context.Context, criteria filter, text string) (transactionPage, error) {
+	// strpos has no metacharacters, so % and _ are text.
+	containsText := s.db.Where("strpos(lower(note), lower(?)) > 0", text)
+
+	for _, windowSize := range noteWindowSizes {
+		windowStart, err := s.findWindowStart(ctx, criteria, windowSize)
+		if err != nil {
+			return transactionPage{}, err
+		}
+		window := criteria
+		if windowStart != nil {
+			window.dates.Start = windowStart
+		}
+		page, err := findPage(s.db.WithContext(ctx).Where(containsText), window)
+		if err != nil || page.NextCursor != nil || windowStart == nil {
+			return page, err
+		}
+		if len(page.Items) < minWindowMatches {
+			break
+		}
+	}
+
+	hasTrigrams := s.db.Where("note <> '' AND get_note_trigrams(business_id, note) @@ get_trigram_query(?, ?)",
+		criteria.businessID, text)
+	return findPage(s.selectFromIndex(ctx, hasTrigrams).Where(containsText), criteria)
+}
+
+// findWindowStart returns the time of the match of criteria that has windowSize
+// newer ones, or nil if there are not that many.
+func (s *Service) findWindowStart(ctx context.Context, criteria filter, windowSize int) (*time.Time, error) {
+	var times []time.Time
+	err := criteria.addConditions(s.db.WithContext(ctx).Table("transactions")).
+		Order("created_at DESC, id DESC").Offset(windowSize).Limit(1).
+		Pluck("created_at", &times).Error
+	if err != nil || len(times) == 0 {
+		return nil, err
+	}
+	return &times[0], nil
+}
+

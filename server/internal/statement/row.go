@@ -1,0 +1,73 @@
+package statement
+
+import (
+	"fmt"
+	"strings"
+	"time"
+	"unicode"
+
+	"bohni/server/api"
+	"bohni/server/internal/clock"
+)
+
+// row is one line of the statement: a ledger entry, or a balance with no amount.
+type row struct {
+	CreatedAt      time.Time
+	Type           api.TransactionType
+	Reference      string
+	PayerVPAMasked string
+	Note           string
+	CollectedBy    string
+	// AmountPaise is negative for a debit.
+	AmountPaise   int64
+	BalancePaise  int64
+	TransactionID string
+}
+
+// formatCells returns the cells of r in the order of labels.header.
+func (r row) formatCells(details string) []string {
+	var date, timeOfDay, credit, debit string
+	if !r.CreatedAt.IsZero() {
+		date = clock.FormatDay(r.CreatedAt)
+		timeOfDay = r.CreatedAt.In(clock.Kolkata).Format(time.TimeOnly)
+	}
+	if r.AmountPaise > 0 {
+		credit = formatRupees(r.AmountPaise)
+	}
+	if r.AmountPaise < 0 {
+		debit = formatRupees(-r.AmountPaise)
+	}
+	return []string{
+		date, timeOfDay, details,
+		formatText(r.Reference), formatText(r.PayerVPAMasked), formatText(r.Note), formatText(r.CollectedBy),
+		credit, debit, formatRupees(r.BalancePaise), r.TransactionID,
+	}
+}
+
+// formatRupees omits the symbol and grouping, so that a spreadsheet reads a number.
+func formatRupees(paise int64) string {
+	sign := ""
+	if paise < 0 {
+		sign, paise = "-", -paise
+	}
+	return fmt.Sprintf("%s%d.%02d", sign, paise/100, paise%100)
+}
+
+// formatText returns a cell that a spreadsheet shows as exactly text. CSV quotes
+// do not stop it from reading "007" as a number, "1/2" as a date or "=1+1" as a
+// formula, so anything but plain words is written as the string constant ="…".
+func formatText(text string) string {
+	if isPlainWords(text) {
+		return text
+	}
+	return `="` + strings.ReplaceAll(text, `"`, `""`) + `"`
+}
+
+func isPlainWords(text string) bool {
+	if strings.EqualFold(text, "true") || strings.EqualFold(text, "false") {
+		return false
+	}
+	return !strings.ContainsFunc(text, func(character rune) bool {
+		return character != ' ' && !unicode.In(character, unicode.Letter, unicode.Mark)
+	})
+}
