@@ -77,6 +77,10 @@ export default [
   {
     // Playwright's test() and expect() are not Jest's.
     files: ['e2e/**'],
-    rules: { 'jest/valid-expect': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'jest/valid-expect': 'off',
+      'no-empty-pattern': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
 ];

@@ -8,14 +8,22 @@ const packagesToTransform = [
 ];
 
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
-  testMatch: ['**/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   // The first test of a file also pays for transforming React Native.
   testTimeout: 60_000,
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [
-    `node_modules/(?!(${packagesToTransform.join('|')})/)`,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/src'],
+      setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${packagesToTransform.join('|')})/)`,
+      ],
+    },
+    {
+      displayName: 'tools',
+      roots: ['<rootDir>/dev', '<rootDir>/scripts'],
+    },
   ],
 };

@@ -1,7 +1,11 @@
+import { readdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { defineConfig } from 'vite';
 
 const previewDirectory = resolve(import.meta.dirname, 'dev/preview');
+const pages = readdirSync(previewDirectory)
+  .filter((name) => name.endsWith('.html'))
+  .map((name) => resolve(previewDirectory, name));
 
 // Libraries ship their browser implementations as .web.* files.
 const extensions = [
@@ -33,8 +37,10 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
-      input: [resolve(previewDirectory, 'app.html')],
+      input: pages,
       moduleTypes,
+      // React Native libraries carry 'use client' directives that mean nothing here.
+      checks: { moduleLevelDirective: false },
     },
   },
 }));

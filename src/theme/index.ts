@@ -66,6 +66,8 @@ export const sizes = {
   compactHeight: 680,
 } as const;
 
+export const shadows = { floating: '0 6px 20px #00000080' } as const;
+
 export const PRESSED_OPACITY = 0.7;
 
 // Line heights leave room for Devanagari marks above and below the letters.

@@ -1,0 +1,37 @@
+import { ApiError, createResponseError } from '../../src/services/api/ApiError';
+import type { DeviceServices } from '../../src/services/device/types';
+import { readDataUri } from '../../src/utils';
+import type { DeviceLog, SharedItem } from './deviceLog';
+
+/** Stands in for the share sheet: it records each item and saves a file as a download. */
+export function createShare(log: DeviceLog): DeviceServices['share'] {
+  async function shareItem(item: SharedItem) {
+    log.shares.push(item);
+    if (item.dataUri) {
+      Object.assign(document.createElement('a'), {
+        href: item.dataUri,
+        download: item.fileName,
+      }).click();
+    }
+  }
+
+  return {
+    shareText: (message) => shareItem({ message }),
+    shareImage: (image) =>
+      shareItem({ ...image, fileName: `${image.fileName}.png` }),
+    async shareRemoteFile({ file, fileName }) {
+      const response = await fetch(file.url, { headers: file.headers }).catch(
+        (error: unknown) => {
+          throw new ApiError({ code: 'network', message: String(error) });
+        }
+      );
+      if (!response.ok) {
+        throw createResponseError(response.status, await response.json());
+      }
+      await shareItem({
+        fileName,
+        dataUri: await readDataUri(await response.blob()),
+      });
+    },
+  };
+}

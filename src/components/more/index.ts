@@ -1,0 +1,3 @@
+export { MoreScreen } from './MoreScreen';
+export { moreScreens } from './routes';
+export type { MoreParamList } from './routes';

@@ -1,0 +1,2 @@
+export { supportScreens } from './routes';
+export type { SupportParamList } from './routes';

@@ -1,0 +1,4 @@
+export { TransactionsScreen } from './TransactionsScreen';
+export { transactionsScreens } from './routes';
+export type { TransactionsParamList } from './routes';
+export { TransactionRow } from './components/TransactionRow';

@@ -1,0 +1,88 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { colors, spacing } from '../../theme';
+import { PullToRefresh } from './PullToRefresh';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ScreenProps {
+  title?: ReactNode;
+  headerRight?: ReactNode;
+  /** Replaces the back button's default action, navigation.goBack. */
+  onBack?: () => void;
+  /** False leaves scrolling and margins to the content, such as a FlashList. */
+  isScrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** Stays below the content, and above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/**
+ * The frame of every screen. A pushed screen gets a back button. The top inset
+ * and keyboard avoidance are applied once for all screens, by AppFrame.
+ */
+export function Screen({
+  title,
+  headerRight,
+  onBack,
+  isScrollable = true,
+  onRefresh,
+  footer,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isPushed = !isTab && navigation.canGoBack();
+  const handleBack =
+    onBack ?? (isPushed ? () => navigation.goBack() : undefined);
+  const paddingBottom = isTab || isKeyboardVisible ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.screen, { paddingBottom }]}>
+      {title || headerRight || handleBack ? (
+        <ScreenHeader title={title} right={headerRight} onBack={handleBack} />
+      ) : null}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={Boolean(onRefresh)}
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+    gap: spacing.md,
+  },
+  fixedContent: { flex: 1 },
+  footer: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+    gap: spacing.sm + 2,
+  },
+});

@@ -1,0 +1,3 @@
+export { WalletScreen } from './WalletScreen';
+export { walletScreens } from './routes';
+export type { WalletParamList } from './routes';

@@ -1,0 +1,17 @@
+export { useAnnouncement } from './useAnnouncement';
+export { useCopyToClipboard } from './useCopyToClipboard';
+export { useDiscardGuard } from './useDiscardGuard';
+export { useErrorText } from './useErrorText';
+export { useFallbackPollInterval } from './useFallbackPollInterval';
+export { useIsCompact } from './useIsCompact';
+export { useIsKeyboardVisible } from './useIsKeyboardVisible';
+export { useIsOnline } from './useIsOnline';
+export { useMe } from './useMe';
+export { usePulse } from './usePulse';
+export { useReducedMotion } from './useReducedMotion';
+export { useRefresh } from './useRefresh';
+export { useSecondsUntil } from './useSecondsUntil';
+export { useToday } from './useToday';
+export { useTransaction } from './useTransaction';
+export { useWallet } from './useWallet';
+export { useApi, useApiQueries, useServices, useSession } from './useRuntime';

@@ -1,0 +1,4 @@
+import type { collect as source } from '../en/collect';
+import type { Translation } from '../translation';
+
+export const collect: Translation<typeof source> = {};

@@ -1,0 +1,51 @@
+import type { common as source } from '../en/common';
+import type { Translation } from '../translation';
+
+export const common: Translation<typeof source> = {
+  appName: 'बोहनी',
+  back: 'वापस',
+  cancel: 'रहने दें',
+  done: 'हो गया',
+  tryAgain: 'फिर कोशिश करें',
+  loading: 'लोड हो रहा है',
+  loadFailed: 'यह लोड नहीं हो पाया',
+  copied: 'कॉपी हो गया',
+  copyValue: '{{label}} कॉपी करें',
+  showPassword: 'पासवर्ड दिखाएँ',
+  hidePassword: 'पासवर्ड छिपाएँ',
+  decimalPoint: 'दशमलव',
+  backspace: 'आख़िरी अंक मिटाएँ',
+  enterPin: 'अपना पिन डालें',
+  pinProgress: '{{total}} में से {{entered}} अंक डाले गए',
+  walletBalance: 'वॉलेट बैलेंस',
+  today: 'आज',
+  yesterday: 'कल',
+  time: {
+    earlyHours: 'रात {{time}}',
+    morning: 'सुबह {{time}}',
+    afternoon: 'दोपहर {{time}}',
+    evening: 'शाम {{time}}',
+    night: 'रात {{time}}',
+  },
+  tabs: {
+    Home: 'होम',
+    Collect: 'पैसे लें',
+    Transactions: 'लेन-देन',
+    Wallet: 'वॉलेट',
+    More: 'और',
+  },
+  offline: 'आप ऑफ़लाइन हैं।',
+  offlineSince: 'आप ऑफ़लाइन हैं। आख़िरी अपडेट: {{time}}',
+  notSavedOffline: {
+    title: 'इसे देखने के लिए इंटरनेट चाहिए',
+    message: 'इंटरनेट आते ही यह अपने आप खुल जाएगा।',
+  },
+  suspended: 'आपका बिज़नेस निलंबित है। अभी पैसे ले या निकाल नहीं सकते।',
+  getHelp: 'मदद लें',
+  discard: {
+    title: 'लिखा हुआ हटा दें?',
+    message: 'यह सेव नहीं हुआ है। बाहर जाने पर मिट जाएगा।',
+    confirm: 'हटा दें',
+    cancel: 'लिखना जारी रखें',
+  },
+};

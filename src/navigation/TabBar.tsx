@@ -1,0 +1,101 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import Menu from 'lucide-react-native/icons/menu';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from '../components/ui';
+import { useIsKeyboardVisible } from '../hooks';
+import { colors, PRESSED_OPACITY, radius, spacing } from '../theme';
+import type { TabParamList } from './types';
+
+const icons = {
+  Home: House,
+  Collect: QrCode,
+  Transactions: ReceiptIndianRupee,
+  Wallet,
+  More: Menu,
+};
+
+/** Tabs take the width that their labels need, so none is cut on a narrow phone. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
+        const Icon = icons[name];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'textPrimary' : 'textSecondary';
+
+        function handlePress() {
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          navigation.navigate(name);
+        }
+
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={handlePress}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+          >
+            <View
+              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+            >
+              <Icon color={colors[color]} size={22} />
+            </View>
+            <Text
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {t(`common.tabs.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.xs,
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    paddingTop: spacing.sm - 2,
+    paddingBottom: spacing.xs,
+    alignItems: 'center',
+    gap: 2,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  indicator: {
+    width: 52,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    // Android drops the rounded corners when a view first gains a background.
+    overflow: 'hidden',
+  },
+  selectedIndicator: { backgroundColor: colors.border },
+  label: { fontWeight: '500' },
+});

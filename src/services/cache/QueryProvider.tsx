@@ -1,0 +1,34 @@
+import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { createPersistOptions } from './persistence';
+import { createQueryClient } from './queryClient';
+
+interface QueryProviderProps {
+  /** Also pass it as the key: each session has its own cache, which ends with it. */
+  token: string | null;
+  children: ReactNode;
+}
+
+export function QueryProvider({ token, children }: QueryProviderProps) {
+  const [client] = useState(createQueryClient);
+  const [persistOptions] = useState(() =>
+    token ? createPersistOptions(token) : null
+  );
+
+  if (!persistOptions) {
+    return (
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    );
+  }
+  return (
+    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+      <RestoreGate>{children}</RestoreGate>
+    </PersistQueryClientProvider>
+  );
+}
+
+function RestoreGate({ children }: { children: ReactNode }) {
+  return useIsRestoring() ? null : children;
+}

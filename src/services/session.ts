@@ -1,0 +1,27 @@
+import { useSessionStore } from '../stores';
+import type { ErrorCode } from '../types';
+import { removeStoredCache } from './cache/persistence';
+import type { DeviceServices } from './device/types';
+
+export function createSession(tokenStore: DeviceServices['tokenStore']) {
+  async function restore() {
+    // An unreadable keystore, as after a restore from backup, means signing in again.
+    const token = await tokenStore.loadToken().catch(() => null);
+    useSessionStore.setState({ isRestored: true, token });
+  }
+
+  /** Signs in with a session token. The navigator then leaves the signed-out screens. */
+  async function start(token: string) {
+    await removeStoredCache();
+    await tokenStore.saveToken(token);
+    useSessionStore.setState({ token, endReason: null });
+  }
+
+  /** Forgets the token and the user's cached data. It does not call the server. */
+  async function end(endReason: ErrorCode | null = null) {
+    useSessionStore.setState({ token: null, endReason });
+    await Promise.all([tokenStore.clearToken(), removeStoredCache()]);
+  }
+
+  return { restore, start, end };
+}

@@ -1,0 +1,4 @@
+export * from './liveStore';
+export * from './preferencesStore';
+export * from './sessionStore';
+export * from './toastStore';

@@ -1,0 +1,5 @@
+export * from './FakeServer';
+export * from './fakeServices';
+export * from './FakeWebSocket';
+export * from './fixtures';
+export * from './renderApp';
