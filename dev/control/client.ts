@@ -45,6 +45,8 @@ export function createControlClient(controlUrl: string) {
       listMessages: bindAction('listMessages'),
       readOtp: bindAction('readOtp'),
     },
+    getOverview: bindAction('getOverview'),
+    replyToTicket: bindAction('replyToTicket'),
   };
 }
 

@@ -64,6 +64,7 @@ export async function backdateTransactions(
   await client.connect();
   try {
     await client.query('BEGIN');
+    // A trigger keeps the ledger append-only. No other session sees it disabled.
     await client.query('ALTER TABLE ledger_entries DISABLE TRIGGER USER');
     await client.query(MOVE_TRANSACTIONS, [businessId, JSON.stringify(times)]);
     for (const statement of DEPENDENT_STATEMENTS) {

@@ -50,5 +50,5 @@ async function preparePayment(
   }
   const collector = isCollectedByCashier ? cashier : owner;
   const request = await collector.createCollection(amountPaise, note);
-  return { requestId: request.id, payerVpa };
+  return { requestId: request.id, amountPaise, payerVpa };
 }
