@@ -34,7 +34,10 @@ const (
 	WaitTimeout  = 15 * time.Second
 	pollInterval = 5 * time.Millisecond
 
-	webhookSecret  = "whsec_dGVzdC1vbmx5LXdlYmhvb2stc2VjcmV0LTAwMDA="
+	webhookSecret = "whsec_dGVzdC1vbmx5LXdlYmhvb2stc2VjcmV0LTAwMDA="
+
+	// With the confirmation pools, these stay within testdb.MaxConnections.
+	poolSize       = 4
 	secondPoolSize = 2
 )
 
@@ -71,7 +74,7 @@ func Start(t testing.TB, options ...Option) *Env {
 	env.server = httptest.NewUnstartedServer(nil)
 	env.Variables = map[string]string{
 		"DATABASE_URL":               testdb.Create(t),
-		"DATABASE_POOL_SIZE":         strconv.Itoa(testdb.MaxConnections - secondPoolSize),
+		"DATABASE_POOL_SIZE":         strconv.Itoa(poolSize),
 		"REDIS_URL":                  testdb.GetRedisURL(),
 		"REDIS_KEY_PREFIX":           testdb.CreateKeyPrefix(t),
 		"LISTEN_ADDRESS":             "127.0.0.1:0",
