@@ -104,7 +104,7 @@ function startMetro(port: number, onOutput: OutputListener): Promise<Service> {
 
 function printSummary(addresses: Record<string, string | undefined>): void {
   const formatRow = (label: string, value = '') =>
-    `  ${label.padEnd(20)}${value}`;
+    `  ${label.padEnd(16)}${value}`;
   console.log(
     [
       '',

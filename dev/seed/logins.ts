@@ -21,5 +21,5 @@ export const SUSPENDED_CREDENTIALS = {
 export const TEST_LOGINS = [
   { label: 'Owner', ...OWNER_CREDENTIALS },
   { label: 'Cashier', ...CASHIER_CREDENTIALS },
-  { label: 'Suspended business', ...SUSPENDED_CREDENTIALS },
+  { label: 'Suspended', ...SUSPENDED_CREDENTIALS },
 ];

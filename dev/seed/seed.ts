@@ -26,7 +26,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
     vpa: 'khanmobile@okbank',
   });
   await suspendedOwner.verifyMobile();
-  await suspendedOwner.collectPayment(185_000, { note: 'Screen replacement' });
+  await suspendedOwner.receiveStaticPayment(185_000);
   await runQuery(
     databaseUrl,
     "UPDATE businesses SET status = 'suspended' WHERE id = $1",
