@@ -10,14 +10,18 @@ import (
 	"bohni/server/internal/vpa"
 )
 
-// GetConfirmationDependencies returns what the confirmation services need.
-func (o *Operator) GetConfirmationDependencies() confirmation.Dependencies {
+// NewReviewService returns the service that settles confirmations in review.
+func (o *Operator) NewReviewService() *confirmation.ReviewService {
+	return confirmation.NewReviewService(o.getConfirmationDependencies())
+}
+
+func (o *Operator) getConfirmationDependencies() confirmation.Dependencies {
 	return confirmation.Dependencies{DB: o.DB, Clock: o.Clock, Publisher: o.Publisher, PublicURL: o.PublicURL}
 }
 
+// wirePayments builds the services and jobs of collections and confirmations.
 func (a *App) wirePayments() error {
-	dependencies := a.GetConfirmationDependencies()
-	confirmations, err := confirmation.OpenService(dependencies, a.options.Settings.Database, a.Metrics.Confirmations)
+	confirmations, err := confirmation.OpenService(a.getConfirmationDependencies(), a.options.Settings.Database, a.Metrics.Confirmations)
 	if err != nil {
 		return err
 	}
@@ -37,7 +41,7 @@ func (a *App) wirePayments() error {
 
 	a.Jobs.Register(collection.ExpiryJobName, collection.ExpiryJobInterval, a.Services.Collections.ExpireRequests)
 	a.Jobs.Register(vpa.SubmitJobName, vpa.SubmitJobInterval, a.Services.VPAs.SubmitVerifications)
-	a.Jobs.Register(confirmation.CreditJobName, confirmation.CreditJobInterval, confirmation.NewReviewService(dependencies).CreditVerifiedPayments)
+	a.Jobs.Register(confirmation.CreditJobName, confirmation.CreditJobInterval, a.NewReviewService().CreditVerifiedPayments)
 	a.Metrics.RegisterQueryGauge(a.Logger, "bohni_reviews_pending", "Provider messages that await an operator.",
 		func(ctx context.Context) (float64, error) {
 			count, err := review.CountPendingItems(ctx, a.DB)

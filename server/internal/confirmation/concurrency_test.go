@@ -31,7 +31,7 @@ func waitForBlockedStatement(t *testing.T, env *testutil.Env) {
 }
 
 func TestFiftyParallelCopiesMakeOneCreditAndOneSetOfEvents(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := testutil.NewRequestResult(owner.CreateCollection(25000), "success")
 	socket := owner.OpenSocket()
 
@@ -43,7 +43,7 @@ func TestFiftyParallelCopiesMakeOneCreditAndOneSetOfEvents(t *testing.T) {
 }
 
 func TestShuffledDeliveriesToTwoInstancesCreditEachPaymentOnce(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	instances := []*testutil.Env{env, env.StartSecondInstance()}
 	owners := []*testutil.User{owner, env.RegisterMerchant(), env.RegisterMerchant()}
 	var deliveries []testutil.Object
@@ -72,7 +72,7 @@ func TestShuffledDeliveriesToTwoInstancesCreditEachPaymentOnce(t *testing.T) {
 func TestLockedRowDelaysOnlyItsOwnConfirmation(t *testing.T) {
 	for _, table := range []string{"wallets", "collection_requests", "daily_totals"} {
 		t.Run(table, func(t *testing.T) {
-			env, owner := startShop(t)
+			env, owner := testutil.StartWithMerchant(t)
 			env.ConfirmPayment(testutil.NewRequestResult(owner.CreateCollection(100), "success"))
 			body := testutil.NewRequestResult(owner.CreateCollection(25000), "success")
 			// Business ids are random; several neighbours make a shared shard likely.
@@ -94,7 +94,7 @@ func TestLockedRowDelaysOnlyItsOwnConfirmation(t *testing.T) {
 }
 
 func TestWalletThatStaysLockedAnswers503AndTheRetryCreditsOnce(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := testutil.NewStaticPayment(owner.VPA, 6000)
 	release := holdLock(t, env, "SELECT FROM wallets FOR UPDATE")
 
@@ -108,7 +108,7 @@ func TestWalletThatStaysLockedAnswers503AndTheRetryCreditsOnce(t *testing.T) {
 }
 
 func TestConfirmationThatTheDatabaseRefusesFailsAlone(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.ExecuteSQL("ALTER TABLE transactions ADD CHECK (amount_paise <> 13)")
 
 	statuses := testutil.CountConcurrentResults(40, func(index int) int {

@@ -71,7 +71,7 @@ func normalizeMessage(message api.PaymentConfirmation) confirmation {
 		AmountPaise: getValue(message.AmountPaise),
 		FeePaise:    getValue(message.FeePaise),
 		PayeeVPA:    input.NormalizeVPA(getValue(message.PayeeVPA)),
-		Reason:      strings.TrimSpace(getValue(message.Reason)),
+		Reason:      getValue(input.NormalizeOptional(message.Reason)),
 	}
 	if id, err := uuid.Parse(normalized.RequestID); err == nil {
 		normalized.RequestID = input.FormatRequestID(id)

@@ -17,7 +17,7 @@ var (
 )
 
 func TestFailureIsRecordedWithoutMovingMoney(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 
 	outcome := env.ConfirmPayment(withFields(testutil.NewRequestResult(request, "failed"), testutil.Object{"reason": "Wrong UPI PIN", "feePaise": 50}))
@@ -31,7 +31,7 @@ func TestFailureIsRecordedWithoutMovingMoney(t *testing.T) {
 }
 
 func TestFailedThenSuccessUnderOneReferenceCreditsOnce(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 	failure := testutil.NewRequestResult(request, "failed")
 	env.ConfirmPayment(failure)
@@ -45,7 +45,7 @@ func TestFailedThenSuccessUnderOneReferenceCreditsOnce(t *testing.T) {
 }
 
 func TestFailureAfterSuccessUnderOneReferenceIsADuplicate(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	success := testutil.NewRequestResult(owner.CreateCollection(25000), "success")
 	env.ConfirmPayment(success)
 
@@ -55,7 +55,7 @@ func TestFailureAfterSuccessUnderOneReferenceIsADuplicate(t *testing.T) {
 }
 
 func TestAnotherAttemptsFailureLeavesAPaidRequestUnchanged(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 	env.ConfirmPayment(testutil.NewRequestResult(request, "success"))
 	expected := owner.GetCollection(request)
@@ -68,7 +68,7 @@ func TestAnotherAttemptsFailureLeavesAPaidRequestUnchanged(t *testing.T) {
 func TestRepeatedFailureWritesNothingNew(t *testing.T) {
 	for name, upiRef := range map[string]any{"with a reference": "701044182093", "null reference": nil, "blank reference": " "} {
 		t.Run(name, func(t *testing.T) {
-			env, owner := startShop(t)
+			env, owner := testutil.StartWithMerchant(t)
 			body := testutil.Object{"status": "failed", "requestId": owner.CreateCollection(25000).ID, "upiRef": upiRef}
 
 			assert.Equal(t, applied, env.ConfirmPayment(body))
@@ -80,7 +80,7 @@ func TestRepeatedFailureWritesNothingNew(t *testing.T) {
 }
 
 func TestFailureLeavesAnExpiredRequestExpired(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 	env.Clock.Advance(collection.Lifetime)
 
@@ -90,7 +90,7 @@ func TestFailureLeavesAnExpiredRequestExpired(t *testing.T) {
 }
 
 func TestUnusableFailureIsIgnoredAndNotReviewed(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failure := withFields(testutil.NewStaticPayment(owner.VPA, 6000), asFailure)
 
 	for _, fields := range []testutil.Object{{"payeeVpa": "unknown@okbank"}, {"upiRef": nil}, {"amountPaise": nil}} {

@@ -19,13 +19,6 @@ const (
 	inReview = api.ProviderOutcomePendingReview
 )
 
-func startShop(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	t.Parallel()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
-
 // withFields returns a copy of body with fields replaced.
 func withFields(body, fields testutil.Object) testutil.Object {
 	merged := maps.Clone(body)

@@ -17,7 +17,7 @@ import (
 )
 
 func TestThreeFieldsCreditTheRequestedAmount(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 
 	require.Equal(t, applied, env.ConfirmPayment(testutil.NewRequestResult(request, "success")))
@@ -30,7 +30,7 @@ func TestThreeFieldsCreditTheRequestedAmount(t *testing.T) {
 }
 
 func TestCreditPublishesTransactionWalletAndRequest(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 	socket := owner.OpenSocket()
 
@@ -44,7 +44,7 @@ func TestCreditPublishesTransactionWalletAndRequest(t *testing.T) {
 }
 
 func TestHyphenatedRequestIDNamesTheSameRequest(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 
 	env.ConfirmPayment(testutil.Object{"status": "success", "upiRef": "1", "requestId": uuid.MustParse(request.ID)})
@@ -53,7 +53,7 @@ func TestHyphenatedRequestIDNamesTheSameRequest(t *testing.T) {
 }
 
 func TestStaticPaymentIsAttributedByPayeeIgnoringCase(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.VerifyVPA(owner.BusinessID, "shop.one@okbank")
 	body := withFields(testutil.NewStaticPayment(" Shop.One@OKBank ", 6000), testutil.Object{"requestId": "PSP-20260310-0042"})
 
@@ -64,7 +64,7 @@ func TestStaticPaymentIsAttributedByPayeeIgnoringCase(t *testing.T) {
 }
 
 func TestStaticRequestStaysPending(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := testutil.Decode[api.CollectionRequest](
 		owner.Post("/collections", testutil.Object{"requestId": testutil.NewRequestID(), "kind": "static"}), http.StatusOK)
 
@@ -79,7 +79,7 @@ func TestStaticRequestStaysPending(t *testing.T) {
 }
 
 func TestLateSuccessCreditsAnExpiredRequest(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 	env.Clock.Advance(collection.Lifetime)
 	env.RunJob(collection.ExpiryJobName)
@@ -91,7 +91,7 @@ func TestLateSuccessCreditsAnExpiredRequest(t *testing.T) {
 }
 
 func TestDuplicateChangesNothing(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := withFields(testutil.NewRequestResult(owner.CreateCollection(25000), "success"), testutil.Object{"feePaise": 50})
 	env.ConfirmPayment(body)
 	expected := owner.GetWallet()
@@ -102,7 +102,7 @@ func TestDuplicateChangesNothing(t *testing.T) {
 }
 
 func TestTwoBusinessesCanShareAReference(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	neighbour := env.RegisterMerchant()
 	body := testutil.NewStaticPayment(owner.VPA, 6000)
 
@@ -114,7 +114,7 @@ func TestTwoBusinessesCanShareAReference(t *testing.T) {
 }
 
 func TestLeadingZerosDistinguishReferences(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	for _, upiRef := range []string{"001234567890", "1234567890"} {
 		assert.Equal(t, applied, env.ConfirmPayment(withFields(testutil.NewStaticPayment(owner.VPA, 100), testutil.Object{"upiRef": upiRef})))
@@ -124,7 +124,7 @@ func TestLeadingZerosDistinguishReferences(t *testing.T) {
 }
 
 func TestSecondPaymentOnARequestIsCreditedAndFlagged(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 
 	env.ConfirmPayment(testutil.NewRequestResult(request, "success"))
@@ -139,7 +139,7 @@ func TestSecondPaymentOnARequestIsCreditedAndFlagged(t *testing.T) {
 }
 
 func TestEditedAmountIsCreditedAsConfirmed(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	request := owner.CreateCollection(25000)
 
 	env.ConfirmPayment(withFields(testutil.NewRequestResult(request, "success"), testutil.Object{"amountPaise": 2500}))
@@ -151,7 +151,7 @@ func TestEditedAmountIsCreditedAsConfirmed(t *testing.T) {
 }
 
 func TestFeeIsADebitAfterTheCredit(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	env.ConfirmPayment(withFields(testutil.NewStaticPayment(owner.VPA, 25000), testutil.Object{"feePaise": 275}))
 
@@ -165,7 +165,7 @@ func TestFeeIsADebitAfterTheCredit(t *testing.T) {
 }
 
 func TestFeeAboveTheBalanceDoesNotLoseTheCredit(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	require.Equal(t, applied, env.ConfirmPayment(withFields(testutil.NewStaticPayment(owner.VPA, 100), testutil.Object{"feePaise": 150})))
 
@@ -176,7 +176,7 @@ func TestFeeAboveTheBalanceDoesNotLoseTheCredit(t *testing.T) {
 func TestInactiveBusinessIsStillCredited(t *testing.T) {
 	for name, assignment := range map[string]string{"suspended": "status = 'suspended'", "deleted": "deleted_at = now()"} {
 		t.Run(name, func(t *testing.T) {
-			env, owner := startShop(t)
+			env, owner := testutil.StartWithMerchant(t)
 			env.ExecuteSQL("UPDATE businesses SET " + assignment)
 
 			assert.Equal(t, applied, env.ConfirmPayment(testutil.NewStaticPayment(owner.VPA, 6000)))
@@ -187,7 +187,7 @@ func TestInactiveBusinessIsStillCredited(t *testing.T) {
 }
 
 func TestOnlyTheMaskedPayerIsStored(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	payer := testutil.Object{"payerVpa": "123456789@ABCD0000001.ifsc.npci"}
 
 	env.ConfirmPayment(withFields(testutil.NewStaticPayment(owner.VPA, 6000), payer))
@@ -198,7 +198,7 @@ func TestOnlyTheMaskedPayerIsStored(t *testing.T) {
 }
 
 func TestPrettyPrintedMultiByteBodyWithUnknownFieldsIsAccepted(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := fmt.Sprintf("{\n  \"status\": \"success\",\n\t\"upiRef\": \"7\",\r\n  \"payerName\": \"रवि ₹\",\n  \"requestId\": %q\n}\n",
 		owner.CreateCollection(25000).ID)
 
@@ -206,7 +206,7 @@ func TestPrettyPrintedMultiByteBodyWithUnknownFieldsIsAccepted(t *testing.T) {
 }
 
 func TestUnsignedConfirmationIsRefused(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	owner.Post(testutil.ConfirmationPath, testutil.NewStaticPayment(owner.VPA, 6000)).
 		RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidSignature)
@@ -215,7 +215,7 @@ func TestUnsignedConfirmationIsRefused(t *testing.T) {
 }
 
 func TestInvalidFieldIsRefused(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	for field, value := range map[string]any{"amountPaise": 0, "feePaise": -1, "status": "pending", "upiRef": 701044182093, "payerVpa": "a\x00@upi"} {
 		env.PostAsProvider(testutil.ConfirmationPath, withFields(testutil.NewStaticPayment(owner.VPA, 6000), testutil.Object{field: value})).
@@ -226,7 +226,7 @@ func TestInvalidFieldIsRefused(t *testing.T) {
 }
 
 func TestPaymentAfterKolkataMidnightCountsForTheNewDay(t *testing.T) {
-	env, owner := startShop(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Clock.Set(time.Date(2026, time.March, 10, 18, 20, 0, 0, time.UTC))
 	env.Pay(owner, 1000)
 	env.Clock.Set(time.Date(2026, time.March, 10, 18, 40, 0, 0, time.UTC))

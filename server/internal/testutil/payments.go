@@ -3,6 +3,7 @@ package testutil
 import (
 	"net/http"
 	"sync"
+	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -12,6 +13,25 @@ import (
 
 // ConfirmationPath is the route of the provider's payment confirmations.
 const ConfirmationPath = "/internal/payment-confirmations"
+
+// StartWithUnverifiedMerchant marks t parallel, and returns an instance and an
+// owner who has a PIN and whose VPA is not verified.
+func StartWithUnverifiedMerchant(t *testing.T) (*Env, *User) {
+	t.Helper()
+	t.Parallel()
+	env := Start(t)
+	owner := env.Register(NewRegistration())
+	owner.SetPIN()
+	return env, owner
+}
+
+// StartWithMerchant is StartWithUnverifiedMerchant with the VPA verified.
+func StartWithMerchant(t *testing.T) (*Env, *User) {
+	t.Helper()
+	env, owner := StartWithUnverifiedMerchant(t)
+	env.VerifyVPA(owner.BusinessID, owner.VPA)
+	return env, owner
+}
 
 // ConfirmPayment sends a signed confirmation and returns its outcome, after
 // checking that the HTTP status agrees with it.

@@ -5,7 +5,6 @@ package vpa
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -57,7 +56,7 @@ func (s *Service) RecordVerification(ctx context.Context, verification api.VPAVe
 		if subject, err = business.Lock(tx, verification.BusinessID); err != nil {
 			return err
 		}
-		status, reason := api.VerificationStatusFailed, trimReason(verification.Reason)
+		status, reason := api.VerificationStatusFailed, input.NormalizeOptional(verification.Reason)
 		if verification.Status == api.VerificationResultVerified {
 			var holderID uuid.UUID
 			if holderID, isClaimed, err = s.claimVPA(tx, address, subject.ID); err != nil {
@@ -102,11 +101,4 @@ func (s *Service) claimVPA(tx *gorm.DB, address string, businessID uuid.UUID) (h
 	var existing verifiedVPA
 	err = tx.Where("vpa = ?", address).Take(&existing).Error
 	return existing.BusinessID, false, err
-}
-
-func trimReason(reason *string) *string {
-	if reason == nil || strings.TrimSpace(*reason) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*reason))
 }
