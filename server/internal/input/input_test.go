@@ -174,6 +174,10 @@ func TestLineLengthCountsCharacters(t *testing.T) {
 	assertRefuses(t, input.OptionalLine(50), api.FieldErrorCodeTooLong, longest+"क")
 }
 
+func TestLineUnifiesTheEncodingsOfANuktaLetter(t *testing.T) {
+	assertAccepts(t, input.OptionalLine(2), "\u091c\u093c", "\u095b", "\u091c\u093c")
+}
+
 func TestTextKeepsLineBreaks(t *testing.T) {
 	assertAccepts(t, input.RequiredText(20), "one\n\ntwo", "one\r\n\r\ntwo\n")
 }

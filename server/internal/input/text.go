@@ -5,6 +5,8 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"golang.org/x/text/unicode/norm"
+
 	"bohni/server/api"
 )
 
@@ -61,7 +63,9 @@ func parseText(raw string, maxLength int) (string, api.FieldErrorCode) {
 	if utf8.RuneCountInString(text) > maxLength {
 		return "", api.FieldErrorCodeTooLong
 	}
-	return text, ""
+	// Keyboards encode letters with a nukta in two ways. NFC writes both as two
+	// code points, so it follows the length check.
+	return norm.NFC.String(text), ""
 }
 
 // isStorable reports whether PostgreSQL accepts value as text.
