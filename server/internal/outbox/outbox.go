@@ -7,6 +7,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
@@ -107,7 +108,7 @@ func (q Queue) claimRows(ctx context.Context, limit int) ([]claimedRow, error) {
 }
 
 func (q Queue) attemptCall(ctx context.Context, row claimedRow, handle Handler) error {
-	callErr := handle(ctx, row.ID)
+	callErr := callHandler(ctx, row.ID, handle)
 	if callErr == nil {
 		return nil
 	}
@@ -120,4 +121,15 @@ func (q Queue) attemptCall(ctx context.Context, row claimedRow, handle Handler) 
 		Where("id = ? AND next_attempt_at = ?", row.ID, row.NextAttemptAt).
 		Update("next_attempt_at", now.Add(delay)).Error
 	return fmt.Errorf("id %s: %w", row.ID, errors.Join(callErr, err))
+}
+
+// callHandler converts a panic to an error. The job runner's own recovery does
+// not cover this goroutine, so the panic would end the process.
+func callHandler(ctx context.Context, id uuid.UUID, handle Handler) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	return handle(ctx, id)
 }
