@@ -10,10 +10,30 @@ export const transactions: Translation<typeof source> = {
     withdrawalTo: '{{account}} में',
     reversal: 'बैंक से वापस आया',
     fee: 'शुल्क',
-    repeatPayment: 'दोबारा भुगतान',
+    repeatPayment: 'दोबारा पेमेंट',
   },
   status: {
     pending: 'बाकी है',
     failed: 'असफल',
+  },
+  field: {
+    upiRef: 'UPI रेफ़रेंस',
+    from: 'किससे',
+    note: 'नोट',
+    reason: 'वजह',
+    account: 'बैंक खाता',
+  },
+  receipt: {
+    share: 'रसीद भेजें',
+    title: 'पेमेंट की रसीद',
+    time: 'कब मिला',
+    verify: 'रसीद जाँचने के लिए स्कैन करें',
+    message: '{{business}} को आपका {{amount}} का पेमेंट मिल गया।',
+    link: 'रसीद: {{url}}',
+  },
+  detail: {
+    help: {
+      withdrawal: 'इस निकासी के लिए मदद लें',
+    },
   },
 };

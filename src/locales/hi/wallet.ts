@@ -1,4 +1,66 @@
 import type { wallet as source } from '../en/wallet';
 import type { Translation } from '../translation';
 
-export const wallet: Translation<typeof source> = {};
+export const wallet: Translation<typeof source> = {
+  withdraw: {
+    title: 'पैसे निकालें',
+    amount: 'रकम',
+    max: 'पूरा',
+    maxLabel: 'पूरा उपलब्ध बैलेंस निकालें',
+    available: '{{amount}} उपलब्ध',
+    overLimit: 'आप {{amount}} तक निकाल सकते हैं। इतना ही बैलेंस उपलब्ध है।',
+    to: 'किस खाते में',
+    chooseAccount: 'खाता चुनें',
+    continue: 'आगे बढ़ें',
+    pinMessage: '{{account}} में {{amount}} भेजने के लिए',
+    requested: '{{amount}} की निकासी दर्ज हो गई',
+    earlierSucceeded:
+      'आपकी पिछली निकासी दर्ज हो चुकी थी, इसलिए यह नहीं भेजी गई। दूसरी निकासी चाहिए तभी आगे बढ़ें।',
+    unconfirmed: {
+      title: 'अभी पुष्टि नहीं हुई',
+      message:
+        '{{amount}} की निकासी का जवाब नहीं आया। फिर कोशिश करने पर पैसे दो बार नहीं निकलेंगे।',
+      change: 'रकम या खाता बदलें',
+      later: 'अभी नहीं',
+    },
+  },
+  blocked: {
+    offline: 'पैसे निकालने के लिए इंटरनेट चाहिए।',
+    suspended: 'बिज़नेस निलंबित रहने तक पैसे नहीं निकाल सकते।',
+    noAccount: 'पैसे निकालने के लिए ज़रूरी',
+    verifying: 'आपके बैंक खाते की जाँच चल रही है। उसके बाद पैसे निकाल सकेंगे।',
+    failed: 'आपके बैंक खाते की जाँच सफल नहीं हुई।',
+    loadFailed: 'आपके बैंक खाते लोड नहीं हुए।',
+  },
+  addAccount: {
+    title: 'बैंक खाता जोड़ें',
+  },
+  account: {
+    holder: 'खाताधारक',
+    ifsc: 'IFSC',
+  },
+  withdrawal: {
+    bankRef: 'बैंक रेफ़रेंस',
+    status: {
+      requested: 'दर्ज हुई',
+      processing: 'रास्ते में',
+      paid: 'पहुँच गई',
+      rejected: 'नामंज़ूर',
+      reversed: 'वापस आई',
+    },
+    step: {
+      requested: 'आपने निकासी माँगी',
+      processing: 'बैंक को भेजी गई',
+      paid: 'आपके खाते में जमा',
+      rejected: 'बैंक ने मना किया',
+      reversed: 'बैंक ने लौटा दी',
+    },
+    explanation: {
+      requested: 'बैंक में जमा होने तक यह रकम होल्ड पर रहेगी।',
+      processing: 'बैंक इस पर काम कर रहा है। तब तक रकम होल्ड पर रहेगी।',
+      paid: 'पैसे आपके बैंक खाते में पहुँच गए हैं।',
+      rejected: 'वॉलेट से कोई पैसा नहीं कटा। यह रकम फिर से उपलब्ध है।',
+      reversed: 'यह रकम आपके वॉलेट में वापस आ गई है।',
+    },
+  },
+};

@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import { useIsOnline } from '../../../hooks';
+import { typography } from '../../../theme';
+import type { BankAccount } from '../../../types';
+import { formatRupees, parseRupees } from '../../../utils';
+import { formatBankAccount } from '../../../utils/banks';
+import {
+  Button,
+  FieldError,
+  FormTextField,
+  OptionPickerModal,
+  SelectField,
+} from '../../ui';
+import type { WithdrawalDraft } from '../hooks/useCreateWithdrawal';
+import { validateWithdrawalAmount } from '../utils/validateWithdrawalAmount';
+
+export interface WithdrawFormValues {
+  amount: string;
+  /** Empty until the user picks an account other than the newest. */
+  bankAccountId: string;
+}
+
+interface WithdrawFormProps {
+  form: UseFormReturn<WithdrawFormValues>;
+  accounts: BankAccount[];
+  availablePaise: number;
+  onSubmit: (draft: WithdrawalDraft) => void;
+}
+
+export function WithdrawForm({
+  form,
+  accounts,
+  availablePaise,
+  onSubmit,
+}: WithdrawFormProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const selectedId = useWatch({ control, name: 'bankAccountId' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const account = accounts.find(({ id }) => id === selectedId) ?? accounts[0];
+  const available = formatRupees(availablePaise);
+
+  function checkBalance(amount: string) {
+    return (parseRupees(amount).paise ?? 0) > availablePaise
+      ? t('wallet.withdraw.overLimit', { amount: available })
+      : undefined;
+  }
+
+  function handleMax() {
+    // Without the ₹ sign, which the field already shows.
+    form.setValue('amount', available.slice(1), { shouldValidate: true });
+  }
+
+  const handleContinue = form.handleSubmit(({ amount }) => {
+    const { paise } = parseRupees(amount);
+    if (isOnline && account && paise) {
+      Keyboard.dismiss();
+      onSubmit({ amountPaise: paise, bankAccountId: account.id });
+    }
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t('wallet.withdraw.amount')}
+        hint={t('wallet.withdraw.available', { amount: available })}
+        icon={IndianRupee}
+        validator={validateWithdrawalAmount}
+        validate={checkBalance}
+        inputMode="decimal"
+        autoComplete="off"
+        returnKeyType="done"
+        autoFocus
+        onSubmitEditing={() => handleContinue()}
+        style={styles.amount}
+        right={
+          <Button
+            label={t('wallet.withdraw.max')}
+            accessibilityLabel={t('wallet.withdraw.maxLabel')}
+            variant="link"
+            onPress={handleMax}
+          />
+        }
+      />
+      {account && (
+        <SelectField
+          label={t('wallet.withdraw.to')}
+          value={formatBankAccount(account)}
+          error={errors.bankAccountId?.message}
+          onPress={() => setIsPickerVisible(true)}
+        />
+      )}
+      <FieldError
+        message={isOnline ? errors.root?.message : t('wallet.blocked.offline')}
+      />
+      <Button
+        label={t('wallet.withdraw.continue')}
+        variant="secondary"
+        isDisabled={!isOnline || !account}
+        onPress={handleContinue}
+      />
+      <OptionPickerModal
+        isVisible={isPickerVisible}
+        title={t('wallet.withdraw.chooseAccount')}
+        options={accounts.map((option) => ({
+          value: option.id,
+          label: formatBankAccount(option),
+          description: option.holderName,
+        }))}
+        value={account?.id ?? ''}
+        onSelect={(id) => {
+          form.setValue('bankAccountId', id);
+          form.clearErrors('bankAccountId');
+        }}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { paddingLeft: 6, fontSize: typography.title.fontSize },
+});

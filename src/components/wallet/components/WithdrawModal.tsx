@@ -1,0 +1,169 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useErrorText, useIsOnline } from '../../../hooks';
+import { ApiError, hasErrorCode } from '../../../services';
+import { showToast } from '../../../stores';
+import type { BankAccount, Withdrawal } from '../../../types';
+import { formatRupees } from '../../../utils';
+import { formatBankAccount } from '../../../utils/banks';
+import { Button, Dialog, PinPad } from '../../ui';
+import { useCreateWithdrawal } from '../hooks/useCreateWithdrawal';
+import type { WithdrawalDraft } from '../hooks/useCreateWithdrawal';
+import { WithdrawForm } from './WithdrawForm';
+import type { WithdrawFormValues } from './WithdrawForm';
+
+interface WithdrawModalProps {
+  isVisible: boolean;
+  /** The verified accounts. */
+  accounts: BankAccount[];
+  availablePaise: number;
+  onClose: () => void;
+}
+
+/** One dialog with three steps: the form, the PIN, and the retry of an unconfirmed attempt. */
+export function WithdrawModal({
+  isVisible,
+  accounts,
+  availablePaise,
+  onClose,
+}: WithdrawModalProps) {
+  const { t } = useTranslation();
+  const { describeError, setFormErrors } = useErrorText();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { mutation, unconfirmedAttempt } = useCreateWithdrawal();
+  const form = useForm<WithdrawFormValues>({
+    defaultValues: { amount: '', bankAccountId: '' },
+  });
+  // Set while the PIN is asked for.
+  const [draft, setDraft] = useState<WithdrawalDraft>();
+  const [isEditing, setIsEditing] = useState(false);
+
+  function showOutcome({ id, amountPaise }: Withdrawal) {
+    form.reset();
+    showToast(
+      t('wallet.withdraw.requested', { amount: formatRupees(amountPaise) })
+    );
+    navigation.navigate('WithdrawalDetail', { withdrawalId: id });
+  }
+
+  function handleError(error: Error) {
+    if (hasErrorCode(error, 'wrong_pin')) {
+      return;
+    }
+    const isRefused = error instanceof ApiError && !error.isTransient;
+    setDraft(undefined);
+    setIsEditing(isRefused);
+    if (hasErrorCode(error, 'request_conflict')) {
+      form.setError('root', { message: t('wallet.withdraw.earlierSucceeded') });
+    } else if (isRefused) {
+      setFormErrors(form, error, { amountPaise: 'amount' });
+    }
+  }
+
+  function askForPin(nextDraft: WithdrawalDraft) {
+    mutation.reset();
+    setDraft(nextDraft);
+  }
+
+  function handleClose() {
+    if (!mutation.isPending) {
+      onClose();
+    }
+  }
+
+  function handleHidden() {
+    if (mutation.data) {
+      showOutcome(mutation.data);
+    }
+    mutation.reset();
+    form.clearErrors();
+    setDraft(undefined);
+    setIsEditing(false);
+  }
+
+  const dialogProps = {
+    isVisible,
+    onClose: handleClose,
+    onHidden: handleHidden,
+  };
+
+  if (draft) {
+    const account = accounts.find(({ id }) => id === draft.bankAccountId);
+    const isBusy = mutation.isPending || mutation.isSuccess;
+    return (
+      <Dialog
+        {...dialogProps}
+        title={t('common.enterPin')}
+        message={
+          account &&
+          t('wallet.withdraw.pinMessage', {
+            amount: formatRupees(draft.amountPaise),
+            account: formatBankAccount(account),
+          })
+        }
+      >
+        <PinPad
+          isRaised
+          isBusy={isBusy}
+          error={mutation.error ? describeError(mutation.error) : undefined}
+          onComplete={(pin) =>
+            mutation.mutate(
+              { ...draft, pin },
+              { onSuccess: onClose, onError: handleError }
+            )
+          }
+        />
+        <Button
+          label={t('common.back')}
+          variant="link"
+          isDisabled={isBusy}
+          onPress={() => setDraft(undefined)}
+        />
+      </Dialog>
+    );
+  }
+
+  if (unconfirmedAttempt && !isEditing) {
+    return (
+      <Dialog
+        {...dialogProps}
+        title={t('wallet.withdraw.unconfirmed.title')}
+        message={t('wallet.withdraw.unconfirmed.message', {
+          amount: formatRupees(unconfirmedAttempt.amountPaise),
+        })}
+      >
+        <Button
+          label={t('common.tryAgain')}
+          variant="secondary"
+          isDisabled={!isOnline}
+          onPress={() => askForPin(unconfirmedAttempt)}
+        />
+        <Button
+          label={t('wallet.withdraw.unconfirmed.change')}
+          variant="neutral"
+          onPress={() => setIsEditing(true)}
+        />
+        <Button
+          label={t('wallet.withdraw.unconfirmed.later')}
+          variant="link"
+          onPress={onClose}
+        />
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog {...dialogProps} title={t('wallet.withdraw.title')}>
+      <WithdrawForm
+        form={form}
+        accounts={accounts}
+        availablePaise={availablePaise}
+        onSubmit={askForPin}
+      />
+      <Button label={t('common.cancel')} variant="link" onPress={onClose} />
+    </Dialog>
+  );
+}
