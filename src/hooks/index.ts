@@ -10,7 +10,7 @@ export { useMe } from './useMe';
 export { usePulse } from './usePulse';
 export { useReducedMotion } from './useReducedMotion';
 export { useRefresh } from './useRefresh';
-export { useSecondsUntil } from './useSecondsUntil';
+export { useHasPassed, useSecondsUntil } from './useSecondsUntil';
 export { useToday } from './useToday';
 export { useTransaction } from './useTransaction';
 export { useWallet } from './useWallet';

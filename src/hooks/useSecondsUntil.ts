@@ -3,13 +3,14 @@ import { getServerNow } from '../utils';
 
 const TICK_INTERVAL_MS = 250;
 
-/** Counts down to `deadline` (server time, in milliseconds) and stops at 0. */
-export function useSecondsUntil(deadline: number): number {
+/** Renders again whenever `getValue` changes, until `deadline` has passed. */
+function useClockValue<Value>(deadline: number, getValue: () => Value): Value {
   const subscribe = useCallback(
     (onTick: () => void) => {
       const timer = setInterval(() => {
+        const hasPassed = getServerNow() >= deadline;
         onTick();
-        if (getServerNow() >= deadline) {
+        if (hasPassed) {
           clearInterval(timer);
         }
       }, TICK_INTERVAL_MS);
@@ -17,7 +18,17 @@ export function useSecondsUntil(deadline: number): number {
     },
     [deadline]
   );
-  return useSyncExternalStore(subscribe, () =>
+  return useSyncExternalStore(subscribe, getValue);
+}
+
+/** Counts down to `deadline` (server time, in milliseconds) and stops at 0. */
+export function useSecondsUntil(deadline: number): number {
+  return useClockValue(deadline, () =>
     Math.max(0, Math.ceil((deadline - getServerNow()) / 1000))
   );
+}
+
+/** Like useSecondsUntil, but renders only once more: when `deadline` passes. */
+export function useHasPassed(deadline: number): boolean {
+  return useClockValue(deadline, () => getServerNow() >= deadline);
 }

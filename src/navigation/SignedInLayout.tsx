@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PaymentBanner, usePaymentAnnouncer } from '../components/collect';
 import { useDayChangeRefresh } from '../hooks/useDayChangeRefresh';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { OfflineBanner, SuspendedBanner } from './StatusBanners';
@@ -8,11 +9,10 @@ interface SignedInLayoutProps {
   children: ReactNode;
 }
 
-function ignorePayment() {}
-
 /** What runs behind, and shows above, every signed-in screen. */
 export function SignedInLayout({ children }: SignedInLayoutProps) {
-  useLiveUpdates(ignorePayment);
+  const { announcement, announcePayment } = usePaymentAnnouncer();
+  useLiveUpdates(announcePayment);
   useDayChangeRefresh();
 
   return (
@@ -20,6 +20,7 @@ export function SignedInLayout({ children }: SignedInLayoutProps) {
       <OfflineBanner />
       <SuspendedBanner />
       {children}
+      {announcement && <PaymentBanner announcement={announcement} />}
     </View>
   );
 }

@@ -7,27 +7,30 @@ export function normalizeDigits(text: string): string {
   );
 }
 
-/** Removes spaces, hyphens and the direction marks that pasted text carries. */
+/** Also removes the invisible characters that pasted text carries. */
+function normalizeToken(text: string): string {
+  return normalizeDigits(text)
+    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .trim();
+}
+
 function removeSeparators(text: string): string {
-  return normalizeDigits(text).replace(
-    /[\s\-\u200b-\u200f\u2010-\u2015\u202a-\u202e]/g,
-    ''
-  );
+  return normalizeToken(text).replace(/[\s\-\u2010-\u2015]/g, '');
 }
 
 /** Drops a country code or trunk prefix, but never part of a ten-digit number. */
 export function normalizeMobile(text: string): string {
   return removeSeparators(text)
     .replace(/[().]/g, '')
-    .replace(/^(?:\+91|0091|91|0)(?=\d{10}$)/, '');
+    .replace(/^(?:\+?91|0091|091)?0?(?=\d{10}$)/, '');
 }
 
 export function normalizeVpa(text: string): string {
-  return text.trim().toLowerCase();
+  return normalizeToken(text).toLowerCase();
 }
 
 export function normalizeUsername(text: string): string {
-  return text.trim().toLowerCase();
+  return normalizeToken(text).toLowerCase();
 }
 
 export function normalizeIfsc(text: string): string {

@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  useAnnouncement,
+  useIsCompact,
+  useReducedMotion,
+  useServices,
+  useTransaction,
+} from '../../../hooks';
+import { colors, radius, spacing, tones } from '../../../theme';
+import type { CollectionRequest } from '../../../types';
+import { formatRecentTime, formatUpiReference } from '../../../utils';
+import {
+  AmountText,
+  Button,
+  Card,
+  DetailRow,
+  Notice,
+  Screen,
+  Text,
+} from '../../ui';
+import { useReturnToCollect } from '../hooks/useReturnToCollect';
+import { getPaymentWarning } from '../utils/paymentWarning';
+
+const CONFETTI_COLORS = [
+  colors.primary,
+  colors.secondary,
+  colors.link,
+  colors.warning,
+];
+
+function ResultMark({ hasWarning }: { hasWarning: boolean }) {
+  const diameter = useIsCompact() ? 56 : 104;
+  const Icon = hasWarning ? TriangleAlert : Check;
+  const backgroundColor = hasWarning ? colors.secondary : colors.primary;
+  const halo = {
+    padding: diameter / 8,
+    backgroundColor: tones[hasWarning ? 'warning' : 'success'].tint,
+  };
+
+  return (
+    <View aria-hidden style={[styles.circle, halo]}>
+      <View
+        style={[
+          styles.circle,
+          { width: diameter, height: diameter, backgroundColor },
+        ]}
+      >
+        <Icon color={colors.textOnAccent} size={diameter / 2} />
+      </View>
+    </View>
+  );
+}
+
+interface PaidViewProps {
+  request: CollectionRequest;
+  transactionId: string;
+}
+
+/** The result of a paid request. It stays until the cashier leaves it. */
+export function PaidView({ request, transactionId }: PaidViewProps) {
+  const { t } = useTranslation();
+  const { Confetti } = useServices();
+  const navigation = useNavigation();
+  const isMotionReduced = useReducedMotion();
+  const returnToCollect = useReturnToCollect();
+  const transaction = useTransaction(transactionId).data;
+  const warning = getPaymentWarning(request, t);
+  useAnnouncement(warning?.message);
+
+  const helpAction = {
+    label: t('common.getHelp'),
+    onPress: () => navigation.navigate('NewTicket', { transactionId }),
+  };
+
+  return (
+    <View style={styles.screen}>
+      <Screen
+        footer={
+          <>
+            <Button
+              label={t('collect.newCollection')}
+              onPress={() => returnToCollect('amount')}
+            />
+          </>
+        }
+      >
+        <View style={styles.result}>
+          <ResultMark hasWarning={Boolean(warning)} />
+          <Text
+            role="heading"
+            variant="heading"
+            isCentered
+            style={styles.title}
+          >
+            {warning?.title ?? t('collect.paid.title')}
+          </Text>
+          <AmountText amountPaise={request.paidPaise} testID="paid-amount" />
+          {transaction?.settledAt && !warning && (
+            <Text color="textSecondary" isCentered>
+              {t('collect.paid.confirmedAt', {
+                time: formatRecentTime(transaction.settledAt),
+              })}
+            </Text>
+          )}
+        </View>
+        {warning && (
+          <Notice
+            tone="warning"
+            icon={TriangleAlert}
+            message={warning.message}
+            action={warning.needsRefund ? helpAction : undefined}
+          />
+        )}
+        {transaction && (
+          <Card variant="details">
+            {transaction.payerVpaMasked && (
+              <DetailRow
+                label={t('collect.paid.from')}
+                value={transaction.payerVpaMasked}
+              />
+            )}
+            {request.note ? (
+              <DetailRow label={t('collect.note.label')} value={request.note} />
+            ) : null}
+            {transaction.upiRef && (
+              <DetailRow
+                label={t('collect.paid.reference')}
+                value={formatUpiReference(transaction.upiRef)}
+              />
+            )}
+          </Card>
+        )}
+      </Screen>
+      {!warning && !isMotionReduced && (
+        <View aria-hidden style={styles.confetti}>
+          <Confetti colors={CONFETTI_COLORS} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  result: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  title: { marginTop: spacing.md },
+  confetti: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
