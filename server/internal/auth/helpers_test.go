@@ -2,7 +2,6 @@ package auth_test
 
 import (
 	"net/http"
-	"testing"
 
 	"bohni/server/api"
 	"bohni/server/internal/testutil"
@@ -15,15 +14,8 @@ const (
 	newPIN        = "0482"
 	newDevice     = "new-device"
 
-	parallelRequestCount  = 50
-	sessionEndedCloseCode = 4401
+	parallelRequestCount = 50
 )
-
-func startWithOwner(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Parallel()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
 
 func verifyOTP(env *testutil.Env, step api.SignInStep, code string) *testutil.Response {
 	return env.Post("/auth/otp/verify", api.VerifyOTPRequest{StepToken: step.StepToken, OTP: code})

@@ -11,7 +11,7 @@ import (
 )
 
 func TestChangedPasswordReplacesThePreviousOne(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 
 	changePassword(owner, testutil.Password).RequireStatus(http.StatusNoContent)
 
@@ -20,7 +20,7 @@ func TestChangedPasswordReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	otherSession := env.SignInWithOTP(owner, newDevice)
 	otherSocket := otherSession.OpenSocket()
 
@@ -28,11 +28,11 @@ func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
 
 	owner.Get("/me").RequireStatus(http.StatusOK)
 	otherSession.RequireSignedOut()
-	assert.Equal(t, sessionEndedCloseCode, otherSocket.WaitForClose())
+	assert.Equal(t, testutil.SessionEndedCloseCode, otherSocket.WaitForClose())
 }
 
 func TestPasswordChangeVoidsAnUnfinishedSignIn(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	changePassword(owner, testutil.Password).RequireStatus(http.StatusNoContent)
@@ -41,13 +41,13 @@ func TestPasswordChangeVoidsAnUnfinishedSignIn(t *testing.T) {
 }
 
 func TestNewPasswordMustDiffer(t *testing.T) {
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithOwner(t)
 
 	changePassword(owner, newPassword).RequireFieldError("newPassword", api.FieldErrorCodeUnchanged)
 }
 
 func TestGuessesAtSignInDoNotUseASessionsAttempts(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	failLogins(env, owner.Username, 5)
 
 	actual := changePassword(owner, wrongPassword).RequireFieldError("currentPassword", api.FieldErrorCodeWrongPassword)
@@ -56,7 +56,7 @@ func TestGuessesAtSignInDoNotUseASessionsAttempts(t *testing.T) {
 }
 
 func TestFifthWrongCurrentPasswordEndsTheSessionAndForcesTheOTP(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 
 	repeatRequest(5, func() *testutil.Response { return changePassword(owner, wrongPassword) }).
 		RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
@@ -66,7 +66,7 @@ func TestFifthWrongCurrentPasswordEndsTheSessionAndForcesTheOTP(t *testing.T) {
 }
 
 func TestParallelPasswordGuessesInASessionGetFiveTries(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return changePassword(owner, wrongPassword) })
 

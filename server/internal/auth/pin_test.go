@@ -19,7 +19,7 @@ func exhaustPINAttempts(env *testutil.Env, user *testutil.User) api.SignInStep {
 }
 
 func TestFirstPINCanBeSetOnce(t *testing.T) {
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithOwner(t)
 
 	owner.Post("/me/pin", api.SetPINRequest{PIN: newPIN}).RequireError(http.StatusConflict, api.ErrorCodePINAlreadySet)
 }
@@ -32,7 +32,7 @@ func TestFirstPINMustNotRepeatOneDigit(t *testing.T) {
 }
 
 func TestChangedPINReplacesThePreviousOne(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 
 	changePIN(owner, testutil.PIN).RequireStatus(http.StatusNoContent)
 
@@ -42,13 +42,13 @@ func TestChangedPINReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestNewPINMustDiffer(t *testing.T) {
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithOwner(t)
 
 	changePIN(owner, newPIN).RequireFieldError("newPin", api.FieldErrorCodeUnchanged)
 }
 
 func TestWrongPINsShareOneCounter(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	verifyPIN(env, env.StartSignIn(owner, owner.DeviceID), wrongPIN)
 	owner.Post("/business/vpa", api.ChangeVPARequest{VPA: "other@okbank", PIN: wrongPIN})
 
@@ -58,7 +58,7 @@ func TestWrongPINsShareOneCounter(t *testing.T) {
 }
 
 func TestMalformedPINUsesNoAttempt(t *testing.T) {
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithOwner(t)
 	changePIN(owner, "12").RequireFieldError("currentPin", api.FieldErrorCodePINFormat)
 
 	actual := changePIN(owner, wrongPIN).RequireFieldError("currentPin", api.FieldErrorCodeWrongPIN)
@@ -67,7 +67,7 @@ func TestMalformedPINUsesNoAttempt(t *testing.T) {
 }
 
 func TestCorrectPINRestartsTheCountdown(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	repeatRequest(4, func() *testutil.Response { return changePIN(owner, wrongPIN) })
 	verifyPIN(env, env.StartSignIn(owner, owner.DeviceID), testutil.PIN).RequireStatus(http.StatusOK)
 
@@ -77,7 +77,7 @@ func TestCorrectPINRestartsTheCountdown(t *testing.T) {
 }
 
 func TestFiveWrongPINsForceTheOTP(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	step := exhaustPINAttempts(env, owner)
 
 	verifyPIN(env, step, testutil.PIN).RequireError(http.StatusUnauthorized, api.ErrorCodePINAttemptsExhausted)
@@ -85,7 +85,7 @@ func TestFiveWrongPINsForceTheOTP(t *testing.T) {
 }
 
 func TestOTPSignInRestoresThePIN(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	step := exhaustPINAttempts(env, owner)
 	resendOTP(env, step).RequireStatus(http.StatusOK)
 
@@ -95,18 +95,18 @@ func TestOTPSignInRestoresThePIN(t *testing.T) {
 }
 
 func TestFifthWrongPINEndsTheSession(t *testing.T) {
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithOwner(t)
 	socket := owner.OpenSocket()
 
 	repeatRequest(5, func() *testutil.Response { return changePIN(owner, wrongPIN) }).
 		RequireError(http.StatusUnauthorized, api.ErrorCodePINAttemptsExhausted)
 
 	owner.RequireSignedOut()
-	assert.Equal(t, sessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
 }
 
 func TestParallelPINGuessesAtSignInGetFiveTries(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return verifyPIN(env, step, wrongPIN) })
@@ -115,7 +115,7 @@ func TestParallelPINGuessesAtSignInGetFiveTries(t *testing.T) {
 }
 
 func TestParallelPINGuessesInASessionGetFiveTries(t *testing.T) {
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithOwner(t)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return changePIN(owner, wrongPIN) })
 

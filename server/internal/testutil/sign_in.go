@@ -4,11 +4,15 @@ import (
 	"encoding/json"
 	"net/http"
 	"sync"
+	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
 )
+
+// SessionEndedCloseCode closes the socket of a session that has ended.
+const SessionEndedCloseCode = 4401
 
 // OutcomeSuccess is the key under which CountOutcomes counts 2xx responses.
 const OutcomeSuccess api.ErrorCode = "success"
@@ -75,4 +79,12 @@ func (e *Env) CountOutcomes(requestCount int, send func() *Response) map[api.Err
 		counts[outcome.Code]++
 	}
 	return counts
+}
+
+// StartWithOwner marks the test as parallel and returns a running instance with one merchant.
+func StartWithOwner(t *testing.T) (*Env, *User) {
+	t.Helper()
+	t.Parallel()
+	env := Start(t)
+	return env, env.RegisterMerchant()
 }
