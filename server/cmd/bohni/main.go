@@ -43,6 +43,7 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newReviewCommand(),
 		newLedgerCommand(),
+		newTicketCommand(),
 	)
 	return root
 }

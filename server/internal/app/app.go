@@ -107,7 +107,7 @@ func (a *App) wire() error {
 	if a.sender, err = mail.NewSender(settings.Mail); err != nil {
 		return err
 	}
-	for _, wireServices := range []func() error{a.wireAccounts, a.wirePayments, a.wireMoney} {
+	for _, wireServices := range []func() error{a.wireAccounts, a.wirePayments, a.wireMoney, a.wireSupport} {
 		if err := wireServices(); err != nil {
 			return err
 		}

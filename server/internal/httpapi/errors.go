@@ -67,7 +67,7 @@ func writeError(c *gin.Context, err error) {
 		panic(http.ErrAbortHandler)
 	}
 
-	coded := classifyError(err)
+	coded, status := ClassifyError(c, err)
 	body := api.Error{
 		Code:         coded.Code,
 		Message:      coded.Message,
@@ -75,7 +75,6 @@ func writeError(c *gin.Context, err error) {
 		LockedUntil:  coded.LockedUntil,
 		TraceID:      new(c.Writer.Header().Get(requestIDHeader)),
 	}
-	status := getStatus(c, coded.Code)
 	if len(coded.FieldErrors) > 0 {
 		body.FieldErrors = new(map[string]api.FieldErrorCode(coded.FieldErrors))
 	}
@@ -89,14 +88,17 @@ func writeError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(status, body)
 }
 
-func getStatus(ctx context.Context, code api.ErrorCode) int {
-	if ctx.Value(principalKey{}) != nil && slices.Contains(wrongFactorCodes, code) {
-		return http.StatusUnprocessableEntity
+// ClassifyError returns the coded error that a client may see for err, and its
+// HTTP status.
+func ClassifyError(ctx context.Context, err error) (*apperror.Error, int) {
+	coded := toCodedError(err)
+	if ctx.Value(principalKey{}) != nil && slices.Contains(wrongFactorCodes, coded.Code) {
+		return coded, http.StatusUnprocessableEntity
 	}
-	return statusByCode[code]
+	return coded, statusByCode[coded.Code]
 }
 
-func classifyError(err error) *apperror.Error {
+func toCodedError(err error) *apperror.Error {
 	if coded, ok := errors.AsType[*apperror.Error](err); ok {
 		return coded
 	}

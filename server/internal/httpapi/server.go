@@ -9,6 +9,7 @@ import (
 	"bohni/server/api"
 	"bohni/server/internal/config"
 	"bohni/server/internal/live"
+	"bohni/server/internal/ticket"
 )
 
 // Server implements the generated interface, with one field per domain service.
@@ -22,4 +23,6 @@ type Server struct {
 	AccountServices
 	PaymentServices
 	MoneyServices
+
+	Tickets *ticket.Service
 }
