@@ -41,6 +41,8 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newBusinessCommand(),
+		newUserCommand(),
 		newReviewCommand(),
 		newLedgerCommand(),
 		newTicketCommand(),

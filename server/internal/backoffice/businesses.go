@@ -20,7 +20,7 @@ import (
 const maxReasonLength = 500
 
 var (
-	parseReason   = input.RequiredLine(maxReasonLength)
+	parseReason   = input.OptionalLine(maxReasonLength)
 	statusActions = map[api.BusinessStatus]string{
 		api.BusinessStatusActive:    "business activate",
 		api.BusinessStatusSuspended: "business suspend",
