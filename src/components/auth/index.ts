@@ -1,4 +1,11 @@
-export { signedOutScreens } from './routes';
-export type { SignedOutParamList } from './routes';
-export { pinSetupScreens } from './routes';
-export type { PinSetupParamList } from './routes';
+export { FormScreen } from './components/FormScreen';
+export { NewPinEntry } from './components/NewPinEntry';
+export { OtpEntry } from './components/OtpEntry';
+export { SignOutDialog } from './components/SignOutDialog';
+export { StepHeader } from './components/StepHeader';
+export { useAccountFields } from './hooks/useAccountFields';
+export { useAccountForm } from './hooks/useAccountForm';
+export { useOpenWebPage } from './hooks/useOpenWebPage';
+export { usePinConfirmedForm } from './hooks/usePinConfirmedForm';
+export { pinSetupScreens, signedOutScreens } from './routes';
+export type { PinSetupParamList, SignedOutParamList } from './routes';

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../hooks';
+import { Button, FieldError, Text } from '../../ui';
+import type { FormSubmission } from '../hooks/useAccountForm';
+
+interface SubmitButtonProps {
+  form: FormSubmission;
+  label: string;
+}
+
+/** A form's main button, below the reason why the form failed or cannot be sent. */
+export function SubmitButton({ form, label }: SubmitButtonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {isOnline ? (
+        <FieldError message={form.rootError} />
+      ) : (
+        <Text variant="label" color="warning" isCentered>
+          {t('auth.needsConnection')}
+        </Text>
+      )}
+      <Button
+        label={label}
+        isBusy={form.isSubmitting}
+        isDisabled={!isOnline}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
