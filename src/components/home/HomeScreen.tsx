@@ -7,6 +7,7 @@ import { queryKeys } from '../../services';
 import { formatMobile } from '../../utils';
 import { VpaStatusNotice } from '../collect';
 import { Button, ButtonRow, Notice, Screen } from '../ui';
+import { BankAccountPrompt, WithdrawButton } from '../wallet';
 import { RecentTransactions } from './components/RecentTransactions';
 import { ShopIdentity } from './components/ShopIdentity';
 import { TodayBalance } from './components/TodayBalance';
@@ -15,7 +16,7 @@ import { VoiceToggle } from './components/VoiceToggle';
 export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user, isSuspended } = useMe();
+  const { user, isOwner, isSuspended } = useMe();
   const isOnline = useIsOnline();
   const handleRefresh = useRefresh(
     queryKeys.me,
@@ -42,6 +43,7 @@ export function HomeScreen() {
           isDisabled={!isOnline || isSuspended}
           onPress={() => openCollect('amount')}
         />
+        {isOwner && <WithdrawButton />}
       </ButtonRow>
       {!isOnline && !isSuspended && (
         <Notice
@@ -53,6 +55,7 @@ export function HomeScreen() {
           }}
         />
       )}
+      {isOwner && <BankAccountPrompt />}
       <VpaStatusNotice />
       {!user.mobileVerified && isOnline && (
         <Notice

@@ -13,6 +13,7 @@ import {
 import { colors, radius, spacing, tones } from '../../../theme';
 import type { CollectionRequest } from '../../../types';
 import { formatRecentTime, formatUpiReference } from '../../../utils';
+import { ShareReceiptButton } from '../../transactions';
 import {
   AmountText,
   Button,
@@ -65,12 +66,16 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
   const { t } = useTranslation();
   const { Confetti } = useServices();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
   const returnToCollect = useReturnToCollect();
   const transaction = useTransaction(transactionId).data;
   const warning = getPaymentWarning(request, t);
   useAnnouncement(warning?.message);
 
+  const receiptButton = transaction && (
+    <ShareReceiptButton transaction={transaction} variant="neutral" />
+  );
   const helpAction = {
     label: t('common.getHelp'),
     onPress: () => navigation.navigate('NewTicket', { transactionId }),
@@ -85,6 +90,7 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
               label={t('collect.newCollection')}
               onPress={() => returnToCollect('amount')}
             />
+            {!isCompact && receiptButton}
           </>
         }
       >
@@ -134,6 +140,7 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
             )}
           </Card>
         )}
+        {isCompact && receiptButton}
       </Screen>
       {!warning && !isMotionReduced && (
         <View aria-hidden style={styles.confetti}>
