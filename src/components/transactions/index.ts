@@ -7,3 +7,4 @@ export { StatusCard } from './components/StatusCard';
 export { Timeline } from './components/Timeline';
 export type { TimelineStep } from './components/Timeline';
 export { getTransactionIcon } from './utils/describeTransaction';
+export { PagedList } from './components/PagedList';

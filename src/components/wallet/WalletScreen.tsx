@@ -1,11 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useTranslation } from 'react-i18next';
-import { Screen, SkeletonList } from '../ui';
+import { StyleSheet, View } from 'react-native';
+import { useApiQueries, useIsOnline, useMe, useRefresh } from '../../hooks';
+import { flattenPages, queryKeys } from '../../services';
+import { spacing } from '../../theme';
+import { PagedList } from '../transactions';
+import { EmptyState, Screen, SectionHeader, Text } from '../ui';
+import { BankAccountPrompt } from './components/BankAccountPrompt';
+import { BankAccountsSection } from './components/BankAccountsSection';
+import { LedgerRow } from './components/LedgerRow';
+import { WalletSummary } from './components/WalletSummary';
+import { WithdrawButton } from './components/WithdrawButton';
+
+function OwnerSections() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isSuspended } = useMe();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <WithdrawButton />
+      {isSuspended || !isOnline ? (
+        <Text variant="label" color="textSecondary" isCentered>
+          {t(
+            isSuspended ? 'wallet.blocked.suspended' : 'wallet.blocked.offline'
+          )}
+        </Text>
+      ) : null}
+      <BankAccountPrompt />
+      <BankAccountsSection />
+      <SectionHeader
+        title={t('wallet.ledger.title')}
+        action={{
+          label: t('wallet.withdrawals.title'),
+          onPress: () => navigation.navigate('Withdrawals'),
+        }}
+      />
+    </>
+  );
+}
 
 export function WalletScreen() {
   const { t } = useTranslation();
+  const { isOwner } = useMe();
+  const ledgerQuery = useInfiniteQuery({
+    ...useApiQueries().ledger(),
+    select: flattenPages,
+  });
+
   return (
-    <Screen title={t('common.tabs.Wallet')}>
-      <SkeletonList />
+    <Screen title={t('common.tabs.Wallet')} isScrollable={false}>
+      <PagedList
+        query={ledgerQuery}
+        items={ledgerQuery.data ?? []}
+        getRowKey={(entry) => entry.transactionId}
+        renderRow={(entry) => <LedgerRow {...entry} />}
+        header={
+          <View style={styles.header}>
+            <WalletSummary />
+            {isOwner ? (
+              <OwnerSections />
+            ) : (
+              <SectionHeader title={t('wallet.ledger.titleToday')} />
+            )}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon={BookOpenText}
+            title={t('wallet.ledger.empty.title')}
+            message={t('wallet.ledger.empty.message')}
+          />
+        }
+        onRefresh={useRefresh(
+          queryKeys.wallet,
+          queryKeys.ledger,
+          queryKeys.bankAccounts
+        )}
+        testID="ledger-list"
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md, gap: spacing.md },
+});

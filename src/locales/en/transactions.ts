@@ -12,6 +12,7 @@ export const transactions = {
   status: {
     pending: 'Pending',
     failed: 'Failed',
+    success: 'Successful',
   },
   field: {
     upiRef: 'UPI reference',
@@ -19,6 +20,7 @@ export const transactions = {
     note: 'Note',
     reason: 'Reason',
     account: 'Bank account',
+    collectedBy: 'Collected by',
   },
   receipt: {
     share: 'Share receipt',
@@ -31,6 +33,105 @@ export const transactions = {
   detail: {
     help: {
       withdrawal: 'Get help with this withdrawal',
+      collection: 'Get help with this payment',
+      reversal: 'Get help with this return',
+      fee: 'Get help with this fee',
     },
+    untitled: 'Transaction',
+    title: {
+      collection: 'Payment',
+      withdrawal: 'Withdrawal',
+      reversal: 'Returned withdrawal',
+      fee: 'Fee',
+    },
+    viewWithdrawal: 'View withdrawal',
+    failedPayment:
+      "This money didn't reach you. Ask the customer to pay again.",
+    fee: 'Charged by the payment provider on a payment.',
+    underpaid: '{{difference}} less than you asked for',
+    overpaid: '{{difference}} more than you asked for',
+    mismatch: 'The QR was for {{requested}}, and the customer paid {{paid}}.',
+    repeat:
+      'This QR had already been paid. To refund the customer, get help below.',
+  },
+  type: {
+    collection: 'Payments',
+    withdrawal: 'Withdrawals',
+    reversal: 'Bank returns',
+    fee: 'Fees',
+  },
+  search: {
+    label: 'Search transactions',
+    placeholder: 'Amount, note or UPI reference',
+    clear: 'Clear search',
+  },
+  filter: {
+    date: 'Date',
+    status: 'Status',
+    type: 'Type',
+    anyDate: 'Any date',
+    anyStatus: 'Any status',
+    anyType: 'Any type',
+    clear: 'Clear filters',
+  },
+  range: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    last7Days: 'Last 7 days',
+    last30Days: 'Last 30 days',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    financialYear: 'This financial year',
+    custom: 'Choose dates',
+    from: 'From',
+    to: 'To',
+    apply: 'Show transactions',
+  },
+  totals: {
+    title: 'Collected · {{range}}',
+    count_one: '{{formattedCount}} payment',
+    count_other: '{{formattedCount}} payments',
+    byCashier: 'By cashier',
+    you: 'You',
+    loadFailed: "The totals didn't load.",
+    unit: {
+      day: 'By day',
+      week: 'By week',
+      month: 'By month',
+      year: 'By year',
+    },
+    chart: '{{unit}}. Highest: {{amount}}, {{period}}.',
+  },
+  empty: {
+    title: 'No payments yet — create a collection',
+    titleToday: 'No payments yet today',
+    message: 'Each payment appears here as it arrives.',
+    action: 'Collect a payment',
+  },
+  noMatches: {
+    title: 'No matches',
+    message: 'Nothing fits these filters. Try other dates, or clear them.',
+    searchMessage:
+      'Try the last digits of the UPI reference, the exact amount or a word from the note.',
+  },
+  list: {
+    loadMoreFailed: "Older entries didn't load.",
+    loadMoreOffline: "Older entries will load when you're back online.",
+  },
+  statement: {
+    open: 'Get statement',
+    title: 'Statement',
+    message: 'A spreadsheet of every entry, with opening and closing balances.',
+    share: 'Share statement',
+    offline: 'Connect to the internet to get a statement.',
+  },
+  step: {
+    qrCreated: 'QR created',
+    paidToShopQr: 'Paid to your shop QR',
+    credited: 'Added to wallet',
+    debited: 'Taken from wallet',
+    paymentFailed: 'Payment failed',
+    held: 'Put on hold',
+    released: 'Hold released',
   },
 };

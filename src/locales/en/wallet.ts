@@ -32,10 +32,42 @@ export const wallet = {
   },
   addAccount: {
     title: 'Add bank account',
+    holder: "Account holder's name",
+    holderHint: 'As printed in the passbook or on a cheque.',
+    number: 'Account number',
+    repeatedNumber: 'Account number again',
+    mismatch: "The two account numbers don't match.",
+    ifscHint: '11 characters, like HDFC0000053.',
+    privacy: 'Only the last four digits are kept on this phone.',
+    submit: 'Add account',
+    pinMessage: 'Add {{account}}',
+    added: "Account added. We're verifying it.",
+    offline: 'Connect to the internet to add an account.',
   },
   account: {
     holder: 'Account holder',
     ifsc: 'IFSC',
+    sectionTitle: 'Bank accounts',
+    add: 'Add',
+    status: {
+      verifying: 'Verifying',
+      verified: 'Verified',
+      failed: 'Not verified',
+    },
+    explanation: {
+      verifying:
+        "We're checking these details with the bank. You can withdraw to this account once that's done.",
+      failed:
+        'Remove this account and add it again with the details in your passbook.',
+    },
+    added: 'Added',
+    remove: 'Remove account',
+    removeTitle: 'Remove this account?',
+    removeMessage:
+      'Withdrawals already sent to {{account}} will still reach it.',
+    removeConfirm: 'Remove',
+    removed: 'Bank account removed',
+    removeOffline: 'Connect to the internet to remove it.',
   },
   withdrawal: {
     bankRef: 'Bank reference',
@@ -60,6 +92,25 @@ export const wallet = {
       paid: 'The money is in your bank account.',
       rejected: 'No money left your wallet. The amount is available again.',
       reversed: 'The amount is back in your wallet.',
+    },
+  },
+  available: 'Available',
+  held: 'On hold',
+  ledger: {
+    title: 'Ledger',
+    titleToday: "Today's ledger",
+    balanceAfter: 'Balance after this: {{amount}}',
+    empty: {
+      title: 'No entries yet',
+      message:
+        'Every rupee in and out appears here, with the balance after it.',
+    },
+  },
+  withdrawals: {
+    title: 'Withdrawals',
+    empty: {
+      title: 'No withdrawals yet',
+      message: 'Money that you move to your bank appears here.',
     },
   },
 };

@@ -5,6 +5,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { Transaction } from '../../../types';
+import { groupDigits } from '../../../utils';
 
 const iconsByType = {
   collection: { icon: ArrowDownLeft, tone: 'success' },
@@ -46,4 +47,10 @@ export function getTransactionTitle(
       ? 'transactions.row.collection'
       : 'transactions.row.attempt'
   );
+}
+
+/** "1,204 payments". */
+export function formatPaymentCount(count: number, t: TFunction): string {
+  const formattedCount = groupDigits(String(count));
+  return t('transactions.totals.count', { count, formattedCount });
 }

@@ -1,0 +1,145 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../../hooks';
+import { colors, radius, spacing } from '../../../theme';
+import { Divider, Notice, PullToRefresh, QueryFallback } from '../../ui';
+
+type PagedQuery = UseInfiniteQueryResult<unknown>;
+
+interface PagedListProps<Row> {
+  query: PagedQuery;
+  /** A string is the key of a section, and starts a new card. */
+  items: readonly (Row | string)[];
+  getRowKey: (row: Row) => string;
+  /** Return a memoized component: it is called again whenever `items` changes. */
+  renderRow: (row: Row) => ReactNode;
+  renderSectionHeader?: (sectionKey: string) => ReactElement;
+  header?: ReactNode;
+  emptyState: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  testID: string;
+}
+
+function NextPageStatus({ query }: { query: PagedQuery }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return <Notice message={t('transactions.list.loadMoreOffline')} />;
+  }
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return (
+      <Notice
+        message={t('transactions.list.loadMoreFailed')}
+        action={{
+          label: t('common.tryAgain'),
+          onPress: () => query.fetchNextPage(),
+        }}
+      />
+    );
+  }
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.textSecondary}
+    />
+  );
+}
+
+/** A cursor-paged list whose rows form cards, with its loading, empty, error and offline states. */
+export function PagedList<Row extends object>({
+  query,
+  items,
+  getRowKey,
+  renderRow,
+  renderSectionHeader,
+  header,
+  emptyState,
+  onRefresh,
+  testID,
+}: PagedListProps<Row>) {
+  const listRef = useRef<FlashListRef<Row | string>>(null);
+  useScrollToTop(listRef);
+
+  function renderItem({ item, index }: { item: Row | string; index: number }) {
+    if (typeof item === 'string') {
+      return renderSectionHeader?.(item) ?? null;
+    }
+    const isFirst = typeof items[index - 1] !== 'object';
+    const isLast = typeof items[index + 1] !== 'object';
+    return (
+      <View
+        style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      >
+        {renderRow(item)}
+        <View style={isLast && styles.hidden}>
+          <Divider />
+        </View>
+      </View>
+    );
+  }
+
+  async function loadNextPage() {
+    // Without cancelRefetch, a call during a refetch joins it and adds no page.
+    const isRefetching = query.isRefetching;
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    if (isRefetching) {
+      await result.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) =>
+        typeof item === 'string' ? item : getRowKey(item)
+      }
+      getItemType={(item) => typeof item}
+      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      onEndReachedThreshold={1.5}
+      // Elsewhere, FlashList keeps the visible rows still when rows arrive above them.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <>{query.data ? emptyState : <QueryFallback query={query} />}</>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <View style={styles.footer}>
+            <NextPageStatus query={query} />
+          </View>
+        ) : null
+      }
+      testID={testID}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  header: { paddingTop: spacing.xs },
+  row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  first: {
+    borderTopLeftRadius: radius.control,
+    borderTopRightRadius: radius.control,
+  },
+  last: {
+    borderBottomLeftRadius: radius.control,
+    borderBottomRightRadius: radius.control,
+  },
+  // Hidden, not removed, so that a row keeps its height when the next page arrives.
+  hidden: { opacity: 0 },
+  footer: { paddingTop: spacing.md },
+});
