@@ -1,3 +1,4 @@
+export * from './banks';
 export * from './dates';
 export * from './formatting';
 export * from './money';
