@@ -1827,6 +1827,7 @@ components:
       required:
         [
           id,
+          requestId,
           businessId,
           bankAccountId,
           transactionId,
@@ -1842,6 +1843,7 @@ components:
         ]
       properties:
         id: { type: string, format: uuid }
+        requestId: { $ref: '#/components/schemas/RequestId' }
         businessId: { type: string, format: uuid }
         bankAccountId: { type: string, format: uuid }
         transactionId: { type: string, format: uuid }
