@@ -67,7 +67,7 @@ func queryRequests(tx *gorm.DB, query string, ids []uuid.UUID) (map[uuid.UUID]*R
 		return requestsByID, nil
 	}
 	requests := make([]Request, 0, len(ids))
-	if err := tx.Raw(query, database.NewIDArray(ids)).Scan(&requests).Error; err != nil {
+	if err := tx.Raw(query, database.NewIDArray(ids)).Find(&requests).Error; err != nil {
 		return nil, fmt.Errorf("lock collection requests: %w", err)
 	}
 	for index := range requests {

@@ -34,7 +34,7 @@ func findAttributions(db *gorm.DB, confirmations []confirmation) ([]attribution,
 		database.NewUUIDArray(confirmations, (*confirmation).parseRequestID),
 		database.NewArray(confirmations, func(message *confirmation) *string { return getPointer(message.PayeeVPA) }),
 		database.NewArray(confirmations, (*confirmation).getReviewKey),
-	).Scan(&attributions).Error
+	).Find(&attributions).Error
 	if err != nil {
 		return nil, fmt.Errorf("attribute confirmations: %w", err)
 	}

@@ -113,7 +113,7 @@ func findReferences(tx *gorm.DB, payments []payment) (map[referenceKey]reference
 	err := tx.Raw(findReferencesSQL,
 		database.NewUUIDArray(payments, func(attributed *payment) *uuid.UUID { return &attributed.businessID }),
 		database.NewArray(payments, func(attributed *payment) string { return attributed.UPIRef }),
-	).Scan(&stored).Error
+	).Find(&stored).Error
 	if err != nil {
 		return nil, fmt.Errorf("find UPI references: %w", err)
 	}

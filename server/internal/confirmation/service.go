@@ -98,7 +98,7 @@ func (s *Service) ConfirmPayment(ctx context.Context, message api.PaymentConfirm
 	case err == nil:
 		s.outcomes.WithLabelValues(string(outcome)).Inc()
 		return outcome, nil
-	case errors.Is(err, errQueueFull) || database.IsTransient(err):
+	case errors.Is(err, errQueueFull) || ctx.Err() != nil || database.IsTransient(err):
 		s.outcomes.WithLabelValues("unavailable").Inc()
 		return "", apperror.New(api.ErrorCodeUnavailable, "the confirmation could not be committed now; send it again").WithCause(err)
 	default:

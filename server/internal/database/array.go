@@ -8,6 +8,7 @@ import (
 // NewArray returns one array parameter that holds getElement of every row, for
 // unnest or ANY. GORM would expand a plain slice into one parameter per
 // element, so each length would be parsed and planned as another statement.
+// Read the result with Find: Scan formats every parameter for GORM's logger.
 func NewArray[Row, Element any](rows []Row, getElement func(*Row) Element) pgtype.Array[Element] {
 	elements := make([]Element, len(rows))
 	for index := range rows {

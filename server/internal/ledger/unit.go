@@ -61,7 +61,7 @@ func TryLockWallets(tx *gorm.DB, timeSource clock.Clock, businessIDs ...uuid.UUI
 
 func newUnit(tx *gorm.DB, timeSource clock.Clock, query string, businessIDs []uuid.UUID) (*Unit, error) {
 	wallets := make([]Wallet, 0, len(businessIDs))
-	if err := tx.Raw(query, database.NewIDArray(businessIDs)).Scan(&wallets).Error; err != nil {
+	if err := tx.Raw(query, database.NewIDArray(businessIDs)).Find(&wallets).Error; err != nil {
 		return nil, fmt.Errorf("lock wallets: %w", err)
 	}
 	unit := &Unit{tx: tx, now: timeSource.Now(), wallets: make(map[uuid.UUID]*lockedWallet, len(wallets))}
