@@ -6,7 +6,6 @@ package httpapi
 import (
 	"gorm.io/gorm"
 
-	"bohni/server/api"
 	"bohni/server/internal/config"
 	"bohni/server/internal/live"
 	"bohni/server/internal/ticket"
@@ -14,8 +13,6 @@ import (
 
 // Server implements the generated interface, with one field per domain service.
 type Server struct {
-	api.StrictServerInterface
-
 	Settings config.Server
 	DB       *gorm.DB
 	Hub      *live.Hub

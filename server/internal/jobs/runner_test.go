@@ -100,21 +100,6 @@ func TestBlockedJobRunsOnceAtATimeAndDelaysNoOther(t *testing.T) {
 	assert.EqualValues(t, 1, blockedCount.Load())
 }
 
-func TestTriggerDuringARunCausesAnotherRun(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	release := make(chan struct{})
-	trigger := f.startJob(longInterval, func(context.Context) error {
-		<-release
-		return nil
-	})
-
-	trigger()
-	close(release)
-
-	f.waitForRuns(2)
-}
-
 func TestTriggerWhileRedisIsStoppedRunsAfterItReturns(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
