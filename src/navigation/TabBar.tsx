@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             target: route.key,
             canPreventDefault: true,
           });
-          navigation.navigate(name);
+          navigation.navigate(name, route.params);
         }
 
         return (

@@ -1,7 +1,8 @@
 import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
+import { useSessionStore } from '../../stores';
 import { createPersistOptions } from './persistence';
 import { createQueryClient } from './queryClient';
 
@@ -15,6 +16,16 @@ export function QueryProvider({ token, children }: QueryProviderProps) {
   const [client] = useState(createQueryClient);
   const [persistOptions] = useState(() =>
     token ? createPersistOptions(token) : null
+  );
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app when it destroys the activity; that must keep the stored cache.
+      if (useSessionStore.getState().token !== token) {
+        client.clear();
+      }
+    },
+    [client, token]
   );
 
   if (!persistOptions) {
