@@ -5,7 +5,6 @@ package notice
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,6 +14,7 @@ import (
 	"bohni/server/internal/business"
 	"bohni/server/internal/clock"
 	"bohni/server/internal/mail"
+	"bohni/server/internal/outbox"
 )
 
 // The job that runs DeliverPending.
@@ -25,8 +25,6 @@ const (
 
 const (
 	subject = "Bohni account change"
-	// RetryDelay also keeps other instances from sending a claimed notice.
-	RetryDelay = time.Minute
 	// maxAge ends the retries for a number that the gateway always refuses.
 	maxAge = 7 * 24 * time.Hour
 )
@@ -85,30 +83,21 @@ func (s *Service) StartDelivery() {
 
 // DeliverPending sends every notice that is due, at least once.
 func (s *Service) DeliverPending(ctx context.Context) error {
-	db := s.options.DB.WithContext(ctx)
-	startedAt := s.options.Clock.Now()
-	if err := db.Where("created_at < ?", startedAt.Add(-maxAge)).Delete(&notice{}).Error; err != nil {
+	err := s.options.DB.WithContext(ctx).Where("created_at < ?", s.options.Clock.Now().Add(-maxAge)).Delete(&notice{}).Error
+	if err != nil {
 		return fmt.Errorf("delete undeliverable notices: %w", err)
 	}
-	var failures error
-	for {
-		var claimed notice
-		result := db.Raw(`
-			UPDATE notices SET next_attempt_at = ?
-			WHERE id = (
-				SELECT id FROM notices WHERE next_attempt_at <= ?
-				ORDER BY next_attempt_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-			RETURNING *`, s.options.Clock.Now().Add(RetryDelay), startedAt).Scan(&claimed)
-		if result.Error != nil || result.RowsAffected == 0 {
-			return errors.Join(failures, result.Error)
-		}
-		failures = errors.Join(failures, s.deliverNotice(ctx, claimed))
-	}
+	return outbox.Queue{DB: s.options.DB, Clock: s.options.Clock, Table: "notices"}.Process(ctx, s.deliverNotice)
 }
 
-func (s *Service) deliverNotice(ctx context.Context, claimed notice) error {
-	if err := s.options.Sender.Send(ctx, claimed.Mobile, subject, claimed.Body); err != nil {
-		return fmt.Errorf("deliver notice %s: %w", claimed.ID, err)
+func (s *Service) deliverNotice(ctx context.Context, id uuid.UUID) error {
+	db := s.options.DB.WithContext(ctx)
+	var due notice
+	if err := db.Where("id = ?", id).Take(&due).Error; err != nil {
+		return fmt.Errorf("load notice: %w", err)
 	}
-	return s.options.DB.WithContext(ctx).Delete(&claimed).Error
+	if err := s.options.Sender.Send(ctx, due.Mobile, subject, due.Body); err != nil {
+		return err
+	}
+	return db.Delete(&due).Error
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"bohni/server/internal/notice"
+	"bohni/server/internal/outbox"
 	"bohni/server/internal/testutil"
 )
 
@@ -21,7 +22,7 @@ func TestNoticeIsDeliveredOnce(t *testing.T) {
 	env, owner := startWithNotice(t)
 
 	env.RunJob(notice.DeliveryJobName)
-	env.Clock.Advance(notice.RetryDelay)
+	env.Clock.Advance(outbox.MaxRetryDelay)
 	env.RunJob(notice.DeliveryJobName)
 
 	assert.Len(t, env.Mail.GetMessages(owner.Mobile), 1)
@@ -33,7 +34,7 @@ func TestNoticeOutlastsAMailOutage(t *testing.T) {
 	require.Error(t, env.App.Jobs.RunJob(t.Context(), notice.DeliveryJobName))
 	env.Mail.SetFailing(false)
 
-	env.Clock.Advance(notice.RetryDelay)
+	env.Clock.Advance(outbox.MaxRetryDelay)
 	env.RunJob(notice.DeliveryJobName)
 
 	assert.Len(t, env.Mail.GetMessages(owner.Mobile), 1)
