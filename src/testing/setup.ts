@@ -1,10 +1,11 @@
 import '@shopify/flash-list/jestSetup';
 import {
   focusManager,
+  notifyManager,
   onlineManager,
   timeoutManager,
 } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { applyLanguage } from '../locales';
 import { storage } from '../services/storage';
 import {
@@ -27,6 +28,9 @@ jest.mock(
 
 // A busy machine can take longer than the default second to render a screen.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Queries notify their components from a timer, outside any act() of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The cache's week-long garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({

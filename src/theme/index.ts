@@ -62,8 +62,8 @@ export const sizes = {
   field: 54,
   icon: 20,
   iconSmall: 16,
-  /** Windows lower than this get tighter layouts. */
-  compactHeight: 680,
+  /** A safe area lower than this gets tighter layouts. */
+  compactHeight: 700,
 } as const;
 
 export const shadows = { floating: '0 6px 20px #00000080' } as const;

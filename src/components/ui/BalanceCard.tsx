@@ -7,6 +7,8 @@ import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
+const LONG_VALUE_LENGTH = 10;
+
 interface BalanceFigure {
   label: string;
   /** Undefined while loading. */
@@ -23,6 +25,10 @@ interface BalanceCardProps {
 
 export function BalanceCard({ balancePaise, figures }: BalanceCardProps) {
   const { t } = useTranslation();
+  const hasLongValue = figures.some(
+    ({ value = '' }) => value.length > LONG_VALUE_LENGTH
+  );
+
   return (
     <Card variant="hero" style={styles.card}>
       <Text color="textSecondary">{t('common.walletBalance')}</Text>
@@ -45,7 +51,7 @@ export function BalanceCard({ balancePaise, figures }: BalanceCardProps) {
               <Skeleton width={72} height={18} style={styles.figureSkeleton} />
             ) : (
               <Text
-                variant="heading"
+                variant={hasLongValue ? 'bodyStrong' : 'heading'}
                 color={color}
                 isCentered
                 isTabular

@@ -32,7 +32,7 @@ export function ArrivingPayments({ since }: ArrivingPaymentsProps) {
 
   if (!isOnline || payments.length === 0) {
     return (
-      <Text color="textSecondary" isCentered>
+      <Text variant="label" color="textSecondary" isCentered>
         {t(isOnline ? 'collect.shopQr.hint' : 'collect.shopQr.offline')}
       </Text>
     );
