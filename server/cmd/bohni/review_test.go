@@ -122,7 +122,7 @@ func TestReviewRefusesInvalidArgumentsAndChangesNothing(t *testing.T) {
 		"--amount-paise":       {"review", "credit", id, "--amount-paise=-5"},
 	} {
 		_, err := runCommand(t, args...)
-		assert.ErrorContains(t, err, expected)
+		require.ErrorContains(t, err, expected)
 	}
 
 	assert.Equal(t, id, getPendingReviewID(t, env))

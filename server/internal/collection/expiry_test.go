@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
 	"bohni/server/internal/clock"
@@ -38,7 +39,7 @@ func TestExpiryJobMarksOnlyUnpaidOverdueRequests(t *testing.T) {
 	env.RunJob(collection.ExpiryJobName)
 
 	var actual []int64
-	assert.NoError(t, env.DB.Model(&collection.Request{}).Where("status = 'expired'").Order("created_at").Pluck("amount_paise", &actual).Error)
+	require.NoError(t, env.DB.Model(&collection.Request{}).Where("status = 'expired'").Order("created_at").Pluck("amount_paise", &actual).Error)
 	assert.Equal(t, []int64{100, 200}, actual)
 }
 

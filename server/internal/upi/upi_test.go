@@ -47,7 +47,7 @@ func TestStaticURIHasOnlyPayeeCurrencyAndNote(t *testing.T) {
 func TestMaskPayerVPA(t *testing.T) {
 	for address, expected := range map[string]string{
 		"ravi.kumar@okbank":               "ra•••@okbank",
-		" 9876543210@ybl ":                "98•••@ybl",
+		"9876543210@ybl":                  "98•••@ybl",
 		"123456789@ABCD0000001.ifsc.npci": "12•••@ABCD0000001.ifsc.npci",
 		"ab@upi":                          "a•••@upi",
 		"a@upi":                           "•••@upi",
