@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { usePreferencesStore } from '../../stores';
+import {
+  buildMe,
+  buildPage,
+  buildUser,
+  createFakeServer,
+  renderApp,
+  SESSION_TOKEN,
+} from '../../testing';
+
+test('counts the cashiers who are not deactivated', async () => {
+  const staff = [
+    buildUser({ id: '1' }),
+    buildUser({ id: '2', joined: false }),
+    buildUser({ id: '3', active: false }),
+  ];
+
+  await renderApp({
+    server: createFakeServer().on('get', '/staff', buildPage(staff)),
+    tab: 'More',
+  });
+
+  expect(await screen.findByText('2 cashiers')).toBeOnTheScreen();
+});
+
+test('neither shows nor requests the staff for a cashier', async () => {
+  const server = createFakeServer().on(
+    'get',
+    '/me',
+    buildMe({ user: { role: 'cashier' } })
+  );
+
+  await renderApp({ server, tab: 'More' });
+
+  expect(screen.queryByText('Staff')).toBeNull();
+  expect(server.getRequests('get', '/staff')).toHaveLength(0);
+});
+
+test('turns the payment voice off', async () => {
+  const { user } = await renderApp({ tab: 'More' });
+
+  await user.press(screen.getByText('Payment voice'));
+  await user.press(await screen.findByRole('radio', { name: /^Off/ }));
+
+  expect(usePreferencesStore.getState().isVoiceOn).toBe(false);
+});
+
+test('changes the language', async () => {
+  const { user } = await renderApp({ tab: 'More' });
+
+  await user.press(screen.getByText('Language'));
+  await user.press(await screen.findByRole('radio', { name: 'हिन्दी' }));
+
+  expect(
+    await screen.findByText('पिन बदलें', { includeHiddenElements: true })
+  ).toBeOnTheScreen();
+});
+
+test('opens the privacy page', async () => {
+  const { user } = await renderApp({ tab: 'More' });
+
+  await user.press(screen.getByText('Privacy'));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    expect.stringContaining('https://bohni.test/privacy')
+  );
+});
+
+test('signs out without waiting for the answer of the server', async () => {
+  const server = createFakeServer().on(
+    'post',
+    '/auth/logout',
+    () => new Promise(() => {})
+  );
+  const { user } = await renderApp({ server, tab: 'More' });
+
+  await user.press(screen.getByText('Sign out'));
+  await user.press(await screen.findByLabelText('Sign out'));
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' })
+  ).toBeOnTheScreen();
+  expect(server.getRequests('post', '/auth/logout')[0]?.authorization).toBe(
+    `Bearer ${SESSION_TOKEN}`
+  );
+});

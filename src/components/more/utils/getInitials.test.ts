@@ -1,0 +1,11 @@
+import { getInitials } from './getInitials';
+
+test.each([
+  ['Sharma Tea House', 'ST'],
+  ['ravi.counter', 'RC'],
+  ['Bohni', 'B'],
+  ['☕ (New) Cafe', 'NC'],
+  ['शर्मा चाय', 'शच'],
+])('abbreviates %s as %s', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
