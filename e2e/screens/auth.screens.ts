@@ -14,10 +14,10 @@ test('sign-in', async ({ context, app, account, owner, t, capture }) => {
   await capture('auth/sign-in-wrong-password');
 
   await account.submitPassword(wrongCredentials);
-  await account.expectText(/1[45]:\d\d/);
+  await account.expectText(t('auth.signIn.lockedMessage', { count: 15 }));
   await capture('auth/sign-in-locked');
 
-  await account.getField(t('auth.fields.username')).fill('');
+  await account.getField(t('auth.fields.username')).fill('anita.sharma');
   await context.setOffline(true);
   await account.expectText(t('auth.needsConnection'));
   await capture('auth/sign-in-offline');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createFakeServer,
   createRefusal,
@@ -33,16 +33,21 @@ function getOtpField() {
   return screen.getByLabelText('6-digit code');
 }
 
+// userEvent.paste would go on to blur a field that the sixth digit has unmounted.
+async function autofillOtp(text: string) {
+  await act(async () => fireEvent.changeText(getOtpField(), text));
+}
+
 function getVerifyBodies(server: FakeServer) {
   return server.getRequests('post', '/auth/otp/verify').map(({ body }) => body);
 }
 
 test('stores the session token after the sixth digit', async () => {
-  const { user, services } = await renderOtpStep(
+  const { services } = await renderOtpStep(
     createFakeServer().on('post', '/auth/otp/verify', session)
   );
 
-  await user.paste(getOtpField(), '004821');
+  await autofillOtp('004821');
 
   await waitFor(() =>
     expect(services.tokenStore.saveToken).toHaveBeenCalledWith('new-session')
@@ -54,7 +59,7 @@ test('asks the server to reset a forgotten PIN', async () => {
   const { user } = await renderOtpStep(server);
 
   await user.press(screen.getByRole('button', { name: 'Forgot PIN?' }));
-  await user.paste(getOtpField(), '004 821');
+  await autofillOtp('004 821');
 
   await screen.findAllByRole('tab');
   expect(getVerifyBodies(server)).toEqual([
@@ -64,11 +69,11 @@ test('asks the server to reset a forgotten PIN', async () => {
 
 test('empties the field after a wrong code', async () => {
   const refusal = createRefusal(401, { code: 'wrong_otp', attemptsLeft: 2 });
-  const { user } = await renderOtpStep(
+  await renderOtpStep(
     createFakeServer().on('post', '/auth/otp/verify', refusal)
   );
 
-  await user.paste(getOtpField(), '004821');
+  await autofillOtp('004821');
 
   await screen.findByText('Wrong code. 2 tries left.');
   expect(getOtpField()).toHaveDisplayValue('');
@@ -81,7 +86,7 @@ test('retries the same code after a network failure', async () => {
     networkFailure
   );
   const { user } = await renderOtpStep(server);
-  await user.paste(getOtpField(), '004821');
+  await autofillOtp('004821');
 
   await user.press(await screen.findByRole('button', { name: 'Try again' }));
 
@@ -127,11 +132,11 @@ test('names the time of the next code when the hourly quota is used', async () =
 
 test('offers a way back to Sign-in when the step has expired', async () => {
   const refusal = createRefusal(401, { code: 'step_expired' });
-  const { user } = await renderOtpStep(
+  await renderOtpStep(
     createFakeServer().on('post', '/auth/otp/verify', refusal)
   );
 
-  await user.paste(getOtpField(), '004821');
+  await autofillOtp('004821');
 
   expect(
     await screen.findByRole('button', { name: 'Back to sign-in' })

@@ -11,7 +11,7 @@ import {
 import { queryKeys } from '../../services';
 import { showToast } from '../../stores';
 import type { Device } from '../../types';
-import { formatDateTime } from '../../utils';
+import { formatRelativeDay, toDay } from '../../utils';
 import {
   Card,
   ConfirmDialog,
@@ -64,7 +64,7 @@ export function DevicesScreen() {
           device.isCurrent
             ? t('more.devices.current')
             : t('more.devices.lastUsed', {
-                time: formatDateTime(device.lastUsedAt),
+                day: formatRelativeDay(toDay(device.lastUsedAt)),
               })
         }
         right={

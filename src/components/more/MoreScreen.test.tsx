@@ -59,6 +59,7 @@ test('changes the language', async () => {
 });
 
 test('opens the privacy page', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   const { user } = await renderApp({ tab: 'More' });
 
   await user.press(screen.getByText('Privacy'));

@@ -26,13 +26,15 @@ export const auth = {
     join: 'Invited as staff? Join here',
     switchLanguage: 'Change language to {{name}}',
     lockedUntil: 'Sign-in is locked until {{time}}',
-    lockedMessage:
-      'Too many wrong passwords. Try again in {{countdown}}, or reset your password.',
+    lockedMessage_one:
+      'Too many wrong passwords. Try again in {{count}} minute, or reset your password.',
+    lockedMessage_other:
+      'Too many wrong passwords. Try again in {{count}} minutes, or reset your password.',
   },
   sessionEnded: {
     title: "You've been signed out",
     revoked:
-      "Your account or this phone's access changed, or the sign-in expired.",
+      'Your password may have changed, or this phone or your login was removed.',
     wrongPins:
       'The PIN was wrong 5 times. Sign in with your password and a code.',
   },
@@ -66,7 +68,8 @@ export const auth = {
     title: 'Enter the code',
     label: '6-digit code',
     instruction: 'The 6-digit code comes by SMS to your mobile number.',
-    sentTo: 'We sent a 6-digit code to your number ending in {{last4}}.',
+    sentTo:
+      'We sent a 6-digit code by SMS to your mobile number ending in {{last4}}.',
     checking: 'Checking the code',
     send: 'Send code',
     sending: 'Sending your code',
@@ -88,7 +91,7 @@ export const auth = {
       message: 'To keep your account safe, please start again.',
     },
     pinUnusable: {
-      title: 'Support can get you back in',
+      title: 'We can help',
       message:
         'Resetting a password takes your PIN, and yours is blocked or was never set. Contact us to recover your account.',
     },

@@ -103,7 +103,7 @@ export const more = {
       "On these phones your password and PIN are enough to sign in. Remove any that you've lost or don't recognise.",
     unnamed: 'Unnamed phone',
     current: 'This phone',
-    lastUsed: 'Last used: {{time}}',
+    lastUsed: 'Last used: {{day}}',
     remove: 'Remove',
     removeNamed: 'Remove {{name}}',
     removeTitle: 'Remove {{name}}?',
@@ -130,7 +130,7 @@ export const more = {
       active:
         'Deactivating signs this cashier out at once. The payments they collected stay in your history.',
       invited:
-        "Hasn't joined yet. The code goes to {{mobile}} and works for 24 hours.",
+        "This cashier hasn't joined yet. An invitation code works for 24 hours.",
       deactivated: "This cashier can't sign in until you reactivate them.",
     },
     actions: {

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   name: { flex: 1 },
-  language: { alignItems: 'flex-end', marginBottom: -spacing.xl },
+  language: { alignItems: 'flex-end', marginBottom: -spacing.xl, zIndex: 1 },
   hero: {
     flexGrow: 2,
     paddingBottom: spacing.md,

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement, useSecondsUntil } from '../../../hooks';
-import { formatCountdown, formatTime } from '../../../utils';
+import { formatTime } from '../../../utils';
 import { Notice } from '../../ui';
 
 interface LockNoticeProps {
@@ -24,7 +24,7 @@ export function LockNotice({ lockedUntil }: LockNoticeProps) {
       icon={Lock}
       title={title}
       message={t('auth.signIn.lockedMessage', {
-        countdown: formatCountdown(secondsLeft),
+        count: Math.ceil(secondsLeft / 60),
       })}
     />
   );

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText, useIsOnline } from '../../../hooks';
 import { showToast } from '../../../stores';
 import type { User } from '../../../types';
-import { formatMobile } from '../../../utils';
 import { Button, Dialog, FieldError } from '../../ui';
 import type { ButtonVariant } from '../../ui';
 import { useStaffAction } from '../hooks/staffMutations';
@@ -59,9 +58,7 @@ export function StaffModal({ isVisible, cashier, onClose }: StaffModalProps) {
     <Dialog
       isVisible={isVisible}
       title={username}
-      message={t(`more.staff.explanations.${status}`, {
-        mobile: formatMobile(cashier.mobile),
-      })}
+      message={t(`more.staff.explanations.${status}`)}
       onClose={onClose}
       onHidden={reset}
     >
