@@ -4,8 +4,8 @@ import { useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { queryKeys } from '../../services';
 import type { Withdrawal } from '../../types';
-import { formatDateTime, formatRupees } from '../../utils';
-import { formatBankAccount } from '../../utils/banks';
+import { formatRecentTime, formatRupees } from '../../utils';
+import { formatBankName, formatMaskedNumber } from '../../utils/banks';
 import { PagedList } from '../transactions';
 import { Badge, EmptyState, IconCircle, ListRow, Screen, Text } from '../ui';
 import { useWithdrawals } from './hooks/useWithdrawals';
@@ -21,8 +21,8 @@ export function WithdrawalsScreen({ navigation }: ScreenProps<'Withdrawals'>) {
   function renderRow(withdrawal: Withdrawal) {
     return (
       <ListRow
-        title={formatBankAccount(withdrawal)}
-        subtitle={formatDateTime(withdrawal.createdAt)}
+        title={formatBankName(withdrawal)}
+        subtitle={`${formatMaskedNumber(withdrawal)} · ${formatRecentTime(withdrawal.createdAt)}`}
         left={<IconCircle {...getWithdrawalIcon(withdrawal)} />}
         right={
           <>

@@ -117,6 +117,7 @@ export const transactions = {
   list: {
     loadMoreFailed: "Older entries didn't load.",
     loadMoreOffline: "Older entries will load when you're back online.",
+    loadMore: 'Show older entries',
   },
   statement: {
     open: 'Get statement',

@@ -117,6 +117,7 @@ export const transactions: Translation<typeof source> = {
   list: {
     loadMoreFailed: 'पुरानी एंट्री लोड नहीं हुईं।',
     loadMoreOffline: 'इंटरनेट आने पर पुरानी एंट्री दिखेंगी।',
+    loadMore: 'पुरानी एंट्री दिखाएँ',
   },
   statement: {
     open: 'स्टेटमेंट लें',

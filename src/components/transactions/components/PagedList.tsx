@@ -2,13 +2,23 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../hooks';
 import { colors, radius, spacing } from '../../../theme';
-import { Divider, Notice, PullToRefresh, QueryFallback } from '../../ui';
+import {
+  Button,
+  Divider,
+  Notice,
+  PullToRefresh,
+  QueryFallback,
+} from '../../ui';
+
+// FlashList keeps the first visible item still when rows arrive above it. At the
+// top of the list this item takes that role, so that new rows come into view.
+const TOP_ANCHOR = 'topAnchor';
 
 type PagedQuery = UseInfiniteQueryResult<unknown>;
 
@@ -45,9 +55,11 @@ function NextPageStatus({ query }: { query: PagedQuery }) {
     );
   }
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.textSecondary}
+    <Button
+      label={t('transactions.list.loadMore')}
+      variant="link"
+      isBusy={query.isFetching}
+      onPress={() => query.fetchNextPage()}
     />
   );
 }
@@ -66,13 +78,20 @@ export function PagedList<Row extends object>({
 }: PagedListProps<Row>) {
   const listRef = useRef<FlashListRef<Row | string>>(null);
   useScrollToTop(listRef);
+  const data = useMemo(
+    () => (items.length > 0 ? [TOP_ANCHOR, ...items] : items),
+    [items]
+  );
 
   function renderItem({ item, index }: { item: Row | string; index: number }) {
+    if (item === TOP_ANCHOR) {
+      return <View style={styles.anchor} />;
+    }
     if (typeof item === 'string') {
       return renderSectionHeader?.(item) ?? null;
     }
-    const isFirst = typeof items[index - 1] !== 'object';
-    const isLast = typeof items[index + 1] !== 'object';
+    const isFirst = typeof data[index - 1] !== 'object';
+    const isLast = typeof data[index + 1] !== 'object';
     return (
       <View
         style={[styles.row, isFirst && styles.first, isLast && styles.last]}
@@ -97,7 +116,7 @@ export function PagedList<Row extends object>({
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={data}
       renderItem={renderItem}
       keyExtractor={(item) =>
         typeof item === 'string' ? item : getRowKey(item)
@@ -105,8 +124,6 @@ export function PagedList<Row extends object>({
       getItemType={(item) => typeof item}
       onEndReached={query.hasNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
-      // Elsewhere, FlashList keeps the visible rows still when rows arrive above them.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -130,6 +147,7 @@ export function PagedList<Row extends object>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   header: { paddingTop: spacing.xs },
+  anchor: { height: 1 },
   row: { backgroundColor: colors.surface, overflow: 'hidden' },
   first: {
     borderTopLeftRadius: radius.control,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatBankAccount } from '../../../utils/banks';
+import { formatBankName, formatMaskedNumber } from '../../../utils/banks';
 import { Badge, Card, IconCircle, ListRow, SectionHeader } from '../../ui';
 import { useBankAccounts } from '../hooks/useBankAccounts';
 import { getAccountBadge } from '../utils/describeBankAccount';
@@ -33,8 +33,8 @@ export function BankAccountsSection() {
         {accounts.map((account) => (
           <ListRow
             key={account.id}
-            title={formatBankAccount(account)}
-            subtitle={account.holderName}
+            title={formatBankName(account)}
+            subtitle={`${formatMaskedNumber(account)} · ${account.holderName}`}
             left={<IconCircle icon={Landmark} tone="info" />}
             right={<Badge {...getAccountBadge(account, t)} />}
             onPress={() => setSelectedId(account.id)}
