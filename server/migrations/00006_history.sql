@@ -5,8 +5,9 @@ CREATE TABLE receipts (
 );
 
 -- Answers the status and type filters. Successful collections are most of the
--- table, so transactions_by_time finds them without an entry here.
-CREATE INDEX transactions_by_kind ON transactions (business_id, type, status, created_at, id)
+-- table, so transactions_by_time finds them without an entry here. The last
+-- column lets a filtered amount search skip rows without reading the table.
+CREATE INDEX transactions_by_kind ON transactions (business_id, type, status, created_at, id, amount_paise)
     WHERE type <> 'collection' OR status <> 'success';
 
 CREATE INDEX transactions_by_amount ON transactions (business_id, amount_paise, created_at, id);
@@ -15,9 +16,10 @@ CREATE INDEX transactions_by_amount ON transactions (business_id, amount_paise, 
 -- pg_trgm, this covers punctuation, Devanagari in every database locale and, by
 -- prefix match, terms of one or two characters. Each lexeme starts with part of
 -- the business id, so a search costs the same however many businesses there are.
+-- It is not marked PARALLEL SAFE: starting a worker takes longer than the search.
 -- +goose StatementBegin
 CREATE FUNCTION get_note_trigrams(business_id uuid, note text) RETURNS tsvector
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
     prefix text := right(business_id::text, 8);
     lowercase_note text := lower(note);
@@ -34,7 +36,7 @@ $$;
 -- Returns a query that matches get_note_trigrams of every note that contains term.
 -- +goose StatementBegin
 CREATE FUNCTION get_trigram_query(business_id uuid, term text) RETURNS tsquery
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 BEGIN
     -- The text form of a tsvector quotes a lexeme as a tsquery needs.
     RETURN (

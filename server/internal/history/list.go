@@ -88,7 +88,11 @@ func findMatches(query *gorm.DB, criteria filter) (transactionPage, error) {
 }
 
 func findPage(query *gorm.DB, criteria filter) (transactionPage, error) {
-	return database.FindPage(criteria.addConditions(query), database.PageRequest{Limit: &criteria.pageSize}, getCursor)
+	return findFirstPage(criteria.addConditions(query), criteria.pageSize)
+}
+
+func findFirstPage(query *gorm.DB, pageSize int) (transactionPage, error) {
+	return database.FindPage(query, database.PageRequest{Limit: &pageSize}, getCursor)
 }
 
 // mergePages returns the first page of the union of several lists, given the

@@ -3,7 +3,9 @@ package history
 import (
 	"context"
 	"slices"
-	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"bohni/server/api"
 )
@@ -57,16 +59,15 @@ func (s *Service) findByNote(ctx context.Context, criteria filter, text string) 
 	containsText := s.db.Where("strpos(lower(note), lower(?)) > 0", text)
 
 	for _, windowSize := range noteWindowSizes {
-		windowStart, err := s.findWindowStart(ctx, criteria, windowSize)
-		if err != nil {
-			return transactionPage{}, err
+		window := s.selectNewest(ctx, criteria).Limit(windowSize)
+		page, err := findFirstPage(s.db.WithContext(ctx).Table("(?) AS transactions", window).Where(containsText), criteria.pageSize)
+		if err != nil || page.NextCursor != nil {
+			return page, err
 		}
-		window := criteria
-		if windowStart != nil {
-			window.dates.Start = windowStart
-		}
-		page, err := findPage(s.db.WithContext(ctx).Where(containsText), window)
-		if err != nil || page.NextCursor != nil || windowStart == nil {
+		// A partial page is complete if no payment is older than the window.
+		var olderIDs []uuid.UUID
+		err = s.selectNewest(ctx, criteria).Offset(windowSize).Limit(1).Pluck("id", &olderIDs).Error
+		if err != nil || len(olderIDs) == 0 {
 			return page, err
 		}
 		if len(page.Items) < minWindowMatches {
@@ -79,16 +80,6 @@ func (s *Service) findByNote(ctx context.Context, criteria filter, text string) 
 	return findPage(s.selectFromIndex(ctx, hasTrigrams).Where(containsText), criteria)
 }
 
-// findWindowStart returns the time of the match of criteria that has windowSize
-// newer ones, or nil if there are not that many.
-func (s *Service) findWindowStart(ctx context.Context, criteria filter, windowSize int) (*time.Time, error) {
-	var times []time.Time
-	err := criteria.addConditions(s.db.WithContext(ctx).Table("transactions")).
-		Order("created_at DESC, id DESC").Offset(windowSize).Limit(1).
-		Pluck("created_at", &times).Error
-	if err != nil || len(times) == 0 {
-		return nil, err
-	}
-	return &times[0], nil
+func (s *Service) selectNewest(ctx context.Context, criteria filter) *gorm.DB {
+	return criteria.addConditions(s.db.WithContext(ctx).Table("transactions")).Order("created_at DESC, id DESC")
 }
-
