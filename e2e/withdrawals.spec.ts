@@ -5,6 +5,7 @@ import {
   dropNextResponse,
   fundWallet,
   getVisible,
+  matchApiPath,
   openTab,
   pressButton,
   readStorage,
@@ -156,9 +157,28 @@ test('the right PIN after a wrong one withdraws', async ({
   await expect(page.getByTestId('status-card')).toContainText('₹300.00');
 });
 
-test.describe('after a lost response', () => {
+test('a withdrawal whose response is lost is found without a retry', async ({
+  app,
+  page,
+  owner,
+}) => {
+  await fundWallet(owner);
+  await dropNextResponse(page, '/withdrawals');
+  await startWithdrawal(app, owner, '200');
+
+  await app.enterPin(owner.credentials.pin);
+
+  await expect(page.getByText('It went through')).toBeVisible();
+  await pressButton(page, 'View withdrawal');
+  await expect(page.getByTestId('status-card')).toContainText('₹200.00');
+});
+
+test.describe('after a lost response, while the withdrawals cannot be listed,', () => {
   test.beforeEach(async ({ app, page, owner }) => {
     await fundWallet(owner);
+    await page.route(matchApiPath('/withdrawals'), (route) =>
+      route.request().method() === 'GET' ? route.abort() : route.fallback()
+    );
     await dropNextResponse(page, '/withdrawals');
     await startWithdrawal(app, owner, '200');
     await app.enterPin(owner.credentials.pin);

@@ -38,9 +38,7 @@ test('history, filters and statement', async ({
   for (const preset of ['last30Days', 'financialYear'] as const) {
     await dateChip.click();
     await chooseOption(t(`transactions.range.${preset}`));
-    await expect(
-      page.getByTestId('totals-amount')
-    ).toBeVisible();
+    await expect(page.getByTestId('totals-amount')).toBeVisible();
     await capture(`transactions/${preset}`);
   }
 

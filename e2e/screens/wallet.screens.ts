@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import {
+  dropNextResponse,
   fundWallet,
   getVisible,
   matchApiPath,
@@ -102,8 +103,14 @@ test('withdrawing', async ({ app, page, owner, provider, capture, t }) => {
     page.getByText(t('wallet.withdraw.unconfirmed.title'))
   ).toBeVisible();
   await capture('wallet/withdraw-unconfirmed');
+  await dropNextResponse(page, '/withdrawals');
   await pressButton(page, t('common.tryAgain'));
   await app.enterPin(owner.credentials.pin);
+  await expect(
+    page.getByText(t('wallet.withdraw.applied.title'))
+  ).toBeVisible();
+  await capture('wallet/withdraw-applied');
+  await pressButton(page, t('transactions.detail.viewWithdrawal'));
   await expect(page.getByTestId('status-card')).toBeVisible();
   await capture('wallet/withdrawal-open');
   await pressButton(page, t('common.back'));

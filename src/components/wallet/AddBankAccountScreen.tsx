@@ -13,8 +13,11 @@ import {
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services';
 import { showToast } from '../../stores';
-import { normalizeAccountNumber, normalizeIfsc } from '../../utils';
-import { formatBankAccount } from '../../utils/banks';
+import {
+  formatBankAccount,
+  normalizeAccountNumber,
+  normalizeIfsc,
+} from '../../utils';
 import {
   Button,
   DiscardChangesDialog,

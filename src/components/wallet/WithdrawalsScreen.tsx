@@ -4,8 +4,12 @@ import { useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { queryKeys } from '../../services';
 import type { Withdrawal } from '../../types';
-import { formatRecentTime, formatRupees } from '../../utils';
-import { formatBankName, formatMaskedNumber } from '../../utils/banks';
+import {
+  formatBankName,
+  formatMaskedNumber,
+  formatRecentTime,
+  formatRupees,
+} from '../../utils';
 import { PagedList } from '../transactions';
 import { Badge, EmptyState, IconCircle, ListRow, Screen, Text } from '../ui';
 import { useWithdrawals } from './hooks/useWithdrawals';

@@ -20,6 +20,12 @@ export const wallet = {
       change: 'Change amount or account',
       later: 'Not now',
     },
+    applied: {
+      title: 'It went through',
+      message:
+        "We received your {{amount}} withdrawal. There's no need to send it again.",
+      another: 'Make another withdrawal',
+    },
   },
   blocked: {
     offline: 'Connect to the internet to withdraw.',

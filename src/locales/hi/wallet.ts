@@ -23,6 +23,12 @@ export const wallet: Translation<typeof source> = {
       change: 'रकम या खाता बदलें',
       later: 'अभी नहीं',
     },
+    applied: {
+      title: 'निकासी दर्ज हो गई',
+      message:
+        'आपकी {{amount}} की निकासी हम तक पहुँच गई थी। इसे दोबारा भेजने की ज़रूरत नहीं है।',
+      another: 'एक और निकासी करें',
+    },
   },
   blocked: {
     offline: 'पैसे निकालने के लिए इंटरनेट चाहिए।',

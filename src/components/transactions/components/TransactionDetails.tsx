@@ -1,8 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { Transaction } from '../../../types';
-import { formatRupees, formatUpiReference } from '../../../utils';
-import { formatBankAccount } from '../../../utils/banks';
+import {
+  formatBankAccount,
+  formatRupees,
+  formatUpiReference,
+} from '../../../utils';
 import { Card, DetailRow, Notice } from '../../ui';
 import { getExplanation, getTimelineSteps } from '../utils/describeProgress';
 import { getTransactionIcon } from '../utils/describeTransaction';

@@ -5,7 +5,7 @@ import Percent from 'lucide-react-native/icons/percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { Transaction } from '../../../types';
-import { groupDigits } from '../../../utils';
+import { formatMaskedNumber, groupDigits } from '../../../utils';
 
 const iconsByType = {
   collection: { icon: ArrowDownLeft, tone: 'success' },
@@ -30,7 +30,7 @@ export function getTransactionTitle(
 ): string {
   const { type, status, note, requestId, payout } = transaction;
   if (type === 'withdrawal' && payout) {
-    const account = `${payout.ifsc.slice(0, 4)} •••• ${payout.accountLast4}`;
+    const account = `${payout.ifsc.slice(0, 4)} ${formatMaskedNumber(payout)}`;
     return t('transactions.row.withdrawalTo', { account });
   }
   if (type !== 'collection') {

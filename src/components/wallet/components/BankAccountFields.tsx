@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import {
   createTextValidator,
+  findBankName,
   normalizeAccountNumber,
   normalizeIfsc,
   validateAccountNumber,
   validateIfsc,
   validateRequired,
 } from '../../../utils';
-import { findBankName } from '../../../utils/banks';
 import { FormTextField } from '../../ui';
 
 const validateHolderName = createTextValidator(120);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatBankName, formatMaskedNumber } from '../../../utils/banks';
+import { formatBankName, formatMaskedNumber } from '../../../utils';
 import { Badge, Card, IconCircle, ListRow, SectionHeader } from '../../ui';
 import { useBankAccounts } from '../hooks/useBankAccounts';
 import { getAccountBadge } from '../utils/describeBankAccount';

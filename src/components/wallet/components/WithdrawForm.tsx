@@ -7,8 +7,7 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { useIsOnline } from '../../../hooks';
 import { typography } from '../../../theme';
 import type { BankAccount } from '../../../types';
-import { formatRupees, parseRupees } from '../../../utils';
-import { formatBankAccount } from '../../../utils/banks';
+import { formatBankAccount, formatRupees, parseRupees } from '../../../utils';
 import {
   Button,
   FieldError,

@@ -6,6 +6,7 @@ import {
   createFakeServer,
   createRefusal,
   pressKeys,
+  pushLiveMessage,
   renderApp,
   timeoutFailure,
 } from '../../../testing';
@@ -14,6 +15,7 @@ import type { Withdrawal } from '../../../types';
 
 const withdrawal: Withdrawal = {
   id: 'withdrawal-1',
+  requestId: 'f'.repeat(32),
   businessId: 'business-1',
   bankAccountId: 'bank-account-1',
   transactionId: 'transaction-1',
@@ -179,6 +181,25 @@ describe('after a timeout', () => {
     const server = await timeOut();
 
     await pressButton('Try again');
+    await pressKeys('4821');
+
+    await expectOneRequestId(server, 2);
+  });
+
+  test('a retry keeps the requestId when the withdrawal is listed meanwhile', async () => {
+    const server = await timeOut();
+    await pressButton('Try again');
+    const requestId = String(listSent(server, 'requestId')[0]);
+    const data = { ...withdrawal, requestId };
+    server.on('get', '/withdrawals', buildPage([data]));
+    const countListRequests = () =>
+      server.getRequests('get', '/withdrawals').length;
+    const previousCount = countListRequests();
+    await pushLiveMessage({ type: 'withdrawal.updated', data });
+    await waitFor(() =>
+      expect(countListRequests()).toBeGreaterThan(previousCount)
+    );
+
     await pressKeys('4821');
 
     await expectOneRequestId(server, 2);

@@ -6,8 +6,7 @@ import { useErrorText, useIsOnline } from '../../../hooks';
 import { ApiError, hasErrorCode } from '../../../services';
 import { showToast } from '../../../stores';
 import type { BankAccount, Withdrawal } from '../../../types';
-import { formatRupees } from '../../../utils';
-import { formatBankAccount } from '../../../utils/banks';
+import { formatBankAccount, formatRupees } from '../../../utils';
 import { Button, Dialog, PinPad } from '../../ui';
 import { useCreateWithdrawal } from '../hooks/useCreateWithdrawal';
 import type { WithdrawalDraft } from '../hooks/useCreateWithdrawal';
@@ -22,7 +21,7 @@ interface WithdrawModalProps {
   onClose: () => void;
 }
 
-/** One dialog with three steps: the form, the PIN, and the retry of an unconfirmed attempt. */
+/** One dialog for every step: the form, the PIN, and settling an attempt that got no response. */
 export function WithdrawModal({
   isVisible,
   accounts,
@@ -33,16 +32,33 @@ export function WithdrawModal({
   const { describeError, setFormErrors } = useErrorText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { mutation, unconfirmedAttempt } = useCreateWithdrawal();
+  const {
+    mutation,
+    unconfirmedAttempt,
+    appliedWithdrawal,
+    acknowledgeAttempt,
+  } = useCreateWithdrawal();
   const form = useForm<WithdrawFormValues>({
     defaultValues: { amount: '', bankAccountId: '' },
   });
   // Set while the PIN is asked for.
   const [draft, setDraft] = useState<WithdrawalDraft>();
   const [isEditing, setIsEditing] = useState(false);
+  // Shown once the dialog has closed.
+  const [outcome, setOutcome] = useState<Withdrawal>();
+
+  function closeWithOutcome(withdrawal: Withdrawal) {
+    setOutcome(withdrawal);
+    onClose();
+  }
+
+  function resetWithdrawal() {
+    acknowledgeAttempt();
+    form.reset();
+  }
 
   function showOutcome({ id, amountPaise }: Withdrawal) {
-    form.reset();
+    resetWithdrawal();
     showToast(
       t('wallet.withdraw.requested', { amount: formatRupees(amountPaise) })
     );
@@ -75,9 +91,10 @@ export function WithdrawModal({
   }
 
   function handleHidden() {
-    if (mutation.data) {
-      showOutcome(mutation.data);
+    if (outcome) {
+      showOutcome(outcome);
     }
+    setOutcome(undefined);
     mutation.reset();
     form.clearErrors();
     setDraft(undefined);
@@ -112,7 +129,7 @@ export function WithdrawModal({
           onComplete={(pin) =>
             mutation.mutate(
               { ...draft, pin },
-              { onSuccess: onClose, onError: handleError }
+              { onSuccess: closeWithOutcome, onError: handleError }
             )
           }
         />
@@ -121,6 +138,29 @@ export function WithdrawModal({
           variant="link"
           isDisabled={isBusy}
           onPress={() => setDraft(undefined)}
+        />
+      </Dialog>
+    );
+  }
+
+  if (appliedWithdrawal && !isEditing) {
+    return (
+      <Dialog
+        {...dialogProps}
+        title={t('wallet.withdraw.applied.title')}
+        message={t('wallet.withdraw.applied.message', {
+          amount: formatRupees(appliedWithdrawal.amountPaise),
+        })}
+      >
+        <Button
+          label={t('transactions.detail.viewWithdrawal')}
+          variant="secondary"
+          onPress={() => closeWithOutcome(appliedWithdrawal)}
+        />
+        <Button
+          label={t('wallet.withdraw.applied.another')}
+          variant="link"
+          onPress={resetWithdrawal}
         />
       </Dialog>
     );

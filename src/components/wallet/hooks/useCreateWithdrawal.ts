@@ -8,6 +8,7 @@ import { useApi } from '../../../hooks';
 import { ApiError, hasErrorCode, queryKeys } from '../../../services';
 import type { Schemas } from '../../../types';
 import { createRequestId } from '../../../utils';
+import { useWithdrawals } from './useWithdrawals';
 
 type Attempt = Omit<Schemas['CreateWithdrawalRequest'], 'pin'>;
 
@@ -72,5 +73,20 @@ export function useCreateWithdrawal() {
     },
   });
 
-  return { mutation, unconfirmedAttempt };
+  const withdrawals = useWithdrawals({
+    isEnabled: Boolean(unconfirmedAttempt) && !mutation.isPending,
+  }).data;
+
+  return {
+    mutation,
+    unconfirmedAttempt,
+    /** The withdrawal that the unconfirmed attempt turns out to have created. */
+    appliedWithdrawal:
+      unconfirmedAttempt &&
+      withdrawals?.find(
+        ({ requestId }) => requestId === unconfirmedAttempt.requestId
+      ),
+    /** Call it only once the user has seen `appliedWithdrawal`: a retry under way would otherwise get a new requestId. */
+    acknowledgeAttempt: () => storeAttempt(null),
+  };
 }

@@ -10,10 +10,11 @@ import type { Page, Withdrawal } from '../../../types';
 import { isWithdrawalOpen } from '../utils/describeWithdrawal';
 
 /** The owner's withdrawals. Open ones are polled for while the socket is down. */
-export function useWithdrawals() {
+export function useWithdrawals({ isEnabled = true } = {}) {
   const pollInterval = useFallbackPollInterval();
   return useInfiniteQuery({
     ...useApiQueries().withdrawals(),
+    enabled: isEnabled,
     select: flattenPages,
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.items.some(isWithdrawalOpen) ? pollInterval : false,
