@@ -98,6 +98,7 @@ function startMetro(port: number, onOutput: OutputListener): Promise<Service> {
       '--no-interactive',
     ],
     readinessUrl: `${formatLoopbackUrl(port)}/status`,
+    hasOwnProcessGroup: true,
     onOutput,
   });
 }

@@ -36,6 +36,11 @@ interface ServiceOptions extends Command {
   /** Answers 2xx once the service accepts requests. */
   readinessUrl: string;
   onOutput?: OutputListener;
+  /**
+   * For a service whose children would outlive it. The terminal's Ctrl-C no
+   * longer reaches it, so the caller must handle signals.
+   */
+  hasOwnProcessGroup?: boolean;
 }
 
 /** A long-running child process that serves HTTP. */
@@ -64,6 +69,7 @@ export class Service {
     const child = spawn(options.executable, options.args, {
       ...getSpawnOptions(options),
       stdio: ['ignore', 'pipe', 'pipe'],
+      detached: options.hasOwnProcessGroup,
     });
     this.child = child;
 
@@ -75,8 +81,14 @@ export class Service {
       });
     }
 
+    const killChild = () => {
+      child.kill('SIGKILL');
+      if (options.hasOwnProcessGroup && child.pid !== undefined) {
+        killProcessGroup(child.pid);
+      }
+    };
+    child.once('exit', killChild);
     // An uncaught exception skips every asynchronous cleanup.
-    const killChild = () => child.kill('SIGKILL');
     process.once('exit', killChild);
     this.exited = new Promise((resolve) => {
       child.once('close', () => {
@@ -123,4 +135,12 @@ export class Service {
 
 function getSpawnOptions({ environment }: Command) {
   return { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment } };
+}
+
+function killProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId, 'SIGKILL');
+  } catch {
+    // The group has no process left.
+  }
 }
