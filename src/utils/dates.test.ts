@@ -46,7 +46,9 @@ test.each([
 test('uses Hindi names for the month and the time of day', () => {
   applyLanguage('hi');
 
-  expect(formatTimestamp('2027-01-10T12:35:09Z')).toBe('10 जनवरी, शाम 6:05:09');
+  expect(formatTimestamp('2027-01-10T12:35:09Z')).toBe(
+    '10 जनवरी, शाम\u00a06:05:09'
+  );
 });
 
 test('pads the seconds of a countdown', () => {

@@ -143,3 +143,21 @@ test('a muted payment gets its banner but no speech', async () => {
   expect(screen.getByText('₹250.00 received')).toBeOnTheScreen();
   expect(services.speech.speak).not.toHaveBeenCalled();
 });
+
+test('the banner of an underpayment names the requested amount', async () => {
+  await renderApp();
+  const request = {
+    amountPaise: 25_000,
+    collectedBy: 'anita.sharma',
+    createdAt: '2027-01-10T05:00:00Z',
+  };
+
+  await pushLiveMessage({
+    type: 'transaction.updated',
+    data: buildTransaction({ amountPaise: 2500, request }),
+  });
+
+  expect(screen.getByTestId('payment-banner')).toHaveTextContent(
+    /You asked for ₹250\.00/
+  );
+});

@@ -106,6 +106,8 @@ export const collect = {
       "Ask the owner to correct it. Until then, shop QR payments won't reach the wallet.",
   },
   banner: {
+    mismatch: 'You asked for {{amount}}',
+    repeat: 'This QR was already paid',
     received: '{{amount}} received',
     paymentCount: 'In {{paymentCount}} payments',
   },

@@ -106,6 +106,8 @@ export const collect: Translation<typeof source> = {
       'मालिक से इसे ठीक करने को कहें। तब तक दुकान के QR के पेमेंट वॉलेट में नहीं आएँगे।',
   },
   banner: {
+    mismatch: 'आपने {{amount}} माँगे थे',
+    repeat: 'इस QR पर पहले ही पेमेंट हो चुका था',
     received: '{{amount}} मिले',
     paymentCount: '{{paymentCount}} पेमेंट में',
   },

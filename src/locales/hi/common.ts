@@ -20,12 +20,13 @@ export const common: Translation<typeof source> = {
   walletBalance: 'वॉलेट बैलेंस',
   today: 'आज',
   yesterday: 'कल',
+  // A no-break space keeps the period's name with its time.
   time: {
-    earlyHours: 'रात {{time}}',
-    morning: 'सुबह {{time}}',
-    afternoon: 'दोपहर {{time}}',
-    evening: 'शाम {{time}}',
-    night: 'रात {{time}}',
+    earlyHours: 'रात\u00a0{{time}}',
+    morning: 'सुबह\u00a0{{time}}',
+    afternoon: 'दोपहर\u00a0{{time}}',
+    evening: 'शाम\u00a0{{time}}',
+    night: 'रात\u00a0{{time}}',
   },
   tabs: {
     Home: 'होम',

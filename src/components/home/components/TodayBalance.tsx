@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useToday, useWallet } from '../../../hooks';
 import { formatRupees, groupDigits } from '../../../utils';
-import { BalanceCard, Card, QueryFallback } from '../../ui';
+import { BalanceCard, QueryFallback } from '../../ui';
 
 export function TodayBalance() {
   const { t } = useTranslation();
@@ -11,11 +11,7 @@ export function TodayBalance() {
   const wallet = query.data;
 
   if (!wallet && (query.error || !isOnline)) {
-    return (
-      <Card variant="hero">
-        <QueryFallback query={query} />
-      </Card>
-    );
+    return <QueryFallback query={query} />;
   }
 
   // A wallet cached before midnight holds yesterday's total.
