@@ -21,10 +21,17 @@ export function DetailRow({ label, value, color, copyText }: DetailRowProps) {
 
   return (
     <View style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>
+      <Text
+        color="textSecondary"
+        style={copyText ? styles.wrappingLabel : styles.label}
+      >
         {label}
       </Text>
-      <Text variant="bodyMedium" color={color} style={styles.value}>
+      <Text
+        variant="bodyMedium"
+        color={color}
+        style={copyText ? styles.reference : styles.value}
+      >
         {value}
       </Text>
       {copyText ? (
@@ -51,6 +58,9 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '45%' },
   value: { flex: 1, textAlign: 'right' },
+  // A reference is read out digit by digit, so its label wraps before it does.
+  wrappingLabel: { flex: 1 },
+  reference: { maxWidth: '60%', textAlign: 'right' },
   copy: {
     marginVertical: -11,
     marginLeft: -spacing.lg,

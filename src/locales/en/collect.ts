@@ -100,8 +100,9 @@ export const collect = {
     verifying:
       'A QR with an amount works now. Payments to your shop QR reach your wallet once the check is done.',
     failedTitle: "We couldn't verify your UPI ID",
+    correct: 'Correct the UPI ID',
     failedOwner:
-      "Correct it in your profile, under More. Until then, shop QR payments won't reach your wallet.",
+      "Shop QR payments won't reach your wallet until it is corrected.",
     failedCashier:
       "Ask the owner to correct it. Until then, shop QR payments won't reach the wallet.",
   },

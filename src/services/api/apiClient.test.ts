@@ -84,3 +84,16 @@ test('a late 401 for an earlier session leaves the new one alone', async () => {
   await expect(response).rejects.toMatchObject({ status: 401 });
   expect(onSessionEnded).not.toHaveBeenCalled();
 });
+
+test('the reason of a 401 is kept when the socket has already ended the session', async () => {
+  const refusal = createRefusal(401, { code: 'pin_attempts_exhausted' });
+  const { api, getToken, onSessionEnded } = createClient(
+    new FakeServer().on('get', '/wallet', refusal)
+  );
+
+  const response = api.get('/wallet');
+  getToken.mockReturnValue(null);
+
+  await expect(response).rejects.toMatchObject({ status: 401 });
+  expect(onSessionEnded).toHaveBeenCalledWith('pin_attempts_exhausted');
+});

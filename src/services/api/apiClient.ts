@@ -69,6 +69,16 @@ export function createApiClient({
     transitional: { clarifyTimeoutError: true },
   });
 
+  function shouldEndSession(error: ApiError, requestToken: string): boolean {
+    // The socket can close first, with no reason; a more precise code then replaces that.
+    const hasBetterReason =
+      getToken() === null && error.code !== 'unauthenticated';
+    // A late 401 for an earlier session must not end the current one.
+    return (
+      error.status === 401 && (requestToken === getToken() || hasBetterReason)
+    );
+  }
+
   async function send<Body>(config: AxiosRequestConfig): Promise<Body> {
     const token = getToken();
     let response: AxiosResponse<Body>;
@@ -79,8 +89,7 @@ export function createApiClient({
       });
     } catch (cause) {
       const error = toApiError(cause);
-      // A late 401 for an earlier session must not end the current one.
-      if (error.status === 401 && token !== null && token === getToken()) {
+      if (token !== null && shouldEndSession(error, token)) {
         onSessionEnded(error.code as ErrorCode);
       }
       if (error.isTransient && !config.signal?.aborted) {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Notice } from '../../ui';
 /** Renders nothing once the provider has verified the business's UPI ID. */
 export function VpaStatusNotice() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { business, isOwner } = useMe();
 
   if (business.vpaStatus === 'verified') {
@@ -31,6 +33,14 @@ export function VpaStatusNotice() {
       icon={CircleAlert}
       title={t('collect.vpa.failedTitle')}
       message={[business.vpaFailureReason, advice].filter(Boolean).join('\n')}
+      action={
+        isOwner
+          ? {
+              label: t('collect.vpa.correct'),
+              onPress: () => navigation.navigate('Profile'),
+            }
+          : undefined
+      }
     />
   );
 }
