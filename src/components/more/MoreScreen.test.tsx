@@ -58,14 +58,14 @@ test('changes the language', async () => {
   ).toBeOnTheScreen();
 });
 
-test('opens the privacy page', async () => {
+test("opens the privacy page in the app's language", async () => {
   jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   const { user } = await renderApp({ tab: 'More' });
 
   await user.press(screen.getByText('Privacy'));
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(
-    expect.stringContaining('https://bohni.test/privacy')
+    'https://bohni.test/privacy?lang=en'
   );
 });
 
