@@ -15,7 +15,7 @@ func (a *App) wireSupport() error {
 		return err
 	}
 	a.Services.Tickets = tickets
-	a.Jobs.Register(ticket.ReplyJob, ticket.ReplyInterval, tickets.PublishReplies)
-	a.Jobs.Register(ticket.CleanupJob, ticket.CleanupInterval, tickets.DeleteUnusedAttachments)
+	a.Jobs.Register(ticket.ReplyJobName, ticket.ReplyJobInterval, tickets.PublishReplies)
+	a.Jobs.Register(ticket.CleanupJobName, ticket.CleanupJobInterval, tickets.DeleteUnusedAttachments)
 	return nil
 }

@@ -83,7 +83,9 @@ func (r *Runner) Run(ctx context.Context) error {
 		if registered.work == nil {
 			return fmt.Errorf("job %q has a trigger but is not registered", name)
 		}
-		mux.HandleFunc(name, func(ctx context.Context, task *asynq.Task) error {
+		// The run uses ctx, so that shutdown cancels it while asynq still
+		// records the task as done.
+		mux.HandleFunc(name, func(_ context.Context, task *asynq.Task) error {
 			r.processTask(ctx, registered, task)
 			// The next scheduled run is the retry, so asynq archives nothing.
 			return nil
@@ -96,7 +98,6 @@ func (r *Runner) Run(ctx context.Context) error {
 		Queues:            map[string]int{r.queue: 1},
 		TaskCheckInterval: queuePollInterval,
 		ShutdownTimeout:   shutdownTimeout,
-		BaseContext:       func() context.Context { return ctx },
 		Logger:            asynqLogger{r.logger},
 		LogLevel:          asynq.WarnLevel,
 	})

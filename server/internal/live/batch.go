@@ -2,27 +2,54 @@ package live
 
 import (
 	"bytes"
-	"encoding/gob"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
 )
 
-// batch is one Redis message. It is encoded with gob, so a hub copies each
-// socket message as bytes and never parses its JSON.
+// A Redis message is a sequence of records, each starting with its kind:
+//
+//	event                       business id, included user id, role flags, JSON, newline
+//	session ended               session id
+//	publisher alive or stopped  publisher id
+//	gap                         nothing
+//
+// Ids are 16 raw bytes. A hub thus routes an event without parsing its JSON,
+// and copies it only if a socket receives it.
+const (
+	kindEvent            = 'E'
+	kindSessionEnded     = 'S'
+	kindPublisherAlive   = 'A'
+	kindPublisherStopped = 'X'
+	kindGap              = 'G'
+
+	flagExcludesOwner    = 1 << 0
+	flagExcludesCashiers = 1 << 1
+
+	idLength          = len(uuid.Nil)
+	eventHeaderLength = 2*idLength + 1
+	typicalEventBytes = 600
+)
+
+var errMalformedBatch = errors.New("live batch is malformed")
+
+// batch is a decoded Redis message.
 type batch struct {
-	Deliveries    []delivery
-	EndedSessions []uuid.UUID
-	// HasGap means that the publisher lost events before this batch.
-	HasGap bool
+	deliveries        []delivery
+	endedSessions     []uuid.UUID
+	alivePublishers   []uuid.UUID
+	stoppedPublishers []uuid.UUID
+	// hasGap means that the publisher lost events.
+	hasGap bool
 }
 
 type delivery struct {
-	BusinessID uuid.UUID
-	Audience   Audience
-	Message    []byte
+	businessID uuid.UUID
+	audience   Audience
+	message    string
 }
 
 type eventMessage struct {
@@ -31,23 +58,77 @@ type eventMessage struct {
 }
 
 func encodeBatch(events []Event, endedSessions []uuid.UUID, hasGap bool) ([]byte, error) {
-	deliveries := make([]delivery, len(events))
-	for index, event := range events {
-		message, err := json.Marshal(eventMessage{Type: event.Type, Data: event.Data})
-		if err != nil {
+	encoded := bytes.NewBuffer(make([]byte, 0, len(events)*typicalEventBytes))
+	if hasGap {
+		encoded.WriteByte(kindGap)
+	}
+	for _, sessionID := range endedSessions {
+		encoded.WriteByte(kindSessionEnded)
+		encoded.Write(sessionID[:])
+	}
+	// Encode ends each value with a newline, and escapes those inside it.
+	encoder := json.NewEncoder(encoded)
+	for _, event := range events {
+		encoded.WriteByte(kindEvent)
+		encoded.Write(event.BusinessID[:])
+		encoded.Write(event.Audience.IncludedUserID[:])
+		encoded.WriteByte(encodeRoleFlags(event.Audience))
+		if err := encoder.Encode(eventMessage{Type: event.Type, Data: event.Data}); err != nil {
 			return nil, fmt.Errorf("encode %s event: %w", event.Type, err)
 		}
-		deliveries[index] = delivery{BusinessID: event.BusinessID, Audience: event.Audience, Message: message}
 	}
-	var encoded bytes.Buffer
-	err := gob.NewEncoder(&encoded).Encode(batch{Deliveries: deliveries, EndedSessions: endedSessions, HasGap: hasGap})
-	return encoded.Bytes(), err
+	return encoded.Bytes(), nil
+}
+
+func encodeRoleFlags(audience Audience) byte {
+	var flags byte
+	if audience.ExcludesOwner {
+		flags |= flagExcludesOwner
+	}
+	if audience.ExcludesCashiers {
+		flags |= flagExcludesCashiers
+	}
+	return flags
 }
 
 func decodeBatch(payload string) (batch, error) {
-	var decoded batch
-	err := gob.NewDecoder(strings.NewReader(payload)).Decode(&decoded)
-	return decoded, err
+	decoded := batch{deliveries: make([]delivery, 0, len(payload)/typicalEventBytes)}
+	for payload != "" {
+		switch kind, record := payload[0], payload[1:]; {
+		case kind == kindGap:
+			decoded.hasGap, payload = true, record
+		case kind == kindSessionEnded && len(record) >= idLength:
+			decoded.endedSessions, payload = append(decoded.endedSessions, decodeID(record)), record[idLength:]
+		case kind == kindPublisherAlive && len(record) >= idLength:
+			decoded.alivePublishers, payload = append(decoded.alivePublishers, decodeID(record)), record[idLength:]
+		case kind == kindPublisherStopped && len(record) >= idLength:
+			decoded.stoppedPublishers, payload = append(decoded.stoppedPublishers, decodeID(record)), record[idLength:]
+		case kind == kindEvent && len(record) >= eventHeaderLength:
+			message, rest, isTerminated := strings.Cut(record[eventHeaderLength:], "\n")
+			if !isTerminated {
+				return batch{}, errMalformedBatch
+			}
+			decoded.deliveries = append(decoded.deliveries, newDelivery(record[:eventHeaderLength], message))
+			payload = rest
+		default:
+			return batch{}, errMalformedBatch
+		}
+	}
+	return decoded, nil
+}
+
+func newDelivery(header, message string) delivery {
+	flags := header[2*idLength]
+	return delivery{businessID: decodeID(header), message: message, audience: Audience{
+		IncludedUserID:   decodeID(header[idLength:]),
+		ExcludesOwner:    flags&flagExcludesOwner != 0,
+		ExcludesCashiers: flags&flagExcludesCashiers != 0,
+	}}
+}
+
+func decodeID(raw string) (id uuid.UUID) {
+	copy(id[:], raw)
+	return id
 }
 
 func getChannelName(keyPrefix string) string {

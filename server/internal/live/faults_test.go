@@ -65,6 +65,17 @@ func TestFailedPublishClosesSocketsOnOtherInstances(t *testing.T) {
 	}
 }
 
+func TestCrashedPublisherClosesSocketsOnOtherInstances(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	socket := f.openSocket(f.newOwner())
+	f.waitForPresence()
+
+	f.publisherRedis.Stop()
+
+	assert.Equal(t, websocket.CloseTryAgainLater, socket.WaitForClose())
+}
+
 func TestClientThatNeverReadsIsDroppedAndDelaysNoOther(t *testing.T) {
 	t.Parallel()
 	var openSockets prometheus.Gauge

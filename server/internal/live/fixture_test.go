@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
@@ -31,6 +32,7 @@ const (
 type fixture struct {
 	t              *testing.T
 	url            string
+	keyPrefix      string
 	businessID     uuid.UUID
 	hub            *live.Hub
 	hubRedis       *testutil.Proxy
@@ -45,6 +47,7 @@ func startFixture(t *testing.T, adjustments ...func(*live.HubOptions)) *fixture 
 	keyPrefix, logger := testdb.CreateKeyPrefix(t), slog.New(slog.DiscardHandler)
 	f := &fixture{
 		t:              t,
+		keyPrefix:      keyPrefix,
 		businessID:     uuid.New(),
 		hubRedis:       testutil.StartProxy(t, testdb.GetRedisURL()),
 		publisherRedis: testutil.StartProxy(t, testdb.GetRedisURL()),
@@ -123,6 +126,14 @@ func (f *fixture) publish(businessID uuid.UUID, audience live.Audience) uuid.UUI
 	change := api.TicketChange{TicketID: uuid.New(), Status: api.TicketStatusOpen}
 	f.publisher.Publish(live.Event{BusinessID: businessID, Audience: audience, Type: live.TicketUpdated, Data: change})
 	return change.TicketID
+}
+
+// waitForPresence returns once the idle publisher has announced itself.
+func (f *fixture) waitForPresence() {
+	subscription := testdb.ConnectRedis(f.t, testdb.GetRedisURL()).Subscribe(f.t.Context(), f.keyPrefix+":live")
+	defer subscription.Close()
+	_, err := subscription.ReceiveMessage(f.t.Context())
+	require.NoError(f.t, err)
 }
 
 func readEventID(socket *testutil.Socket) uuid.UUID {

@@ -131,16 +131,16 @@ func (h *Hub) setSubscribed(isSubscribed bool) {
 }
 
 func (h *Hub) dispatchBatch(received batch) {
-	h.closeSessions(received.EndedSessions)
-	if received.HasGap {
+	h.closeSessions(received.endedSessions)
+	if received.hasGap {
 		h.closeAllSockets()
 	}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	for _, event := range received.Deliveries {
-		for _, recipient := range h.socketsByBusiness[event.BusinessID] {
-			if event.Audience.includes(recipient.identity) {
-				recipient.enqueue(event.Message)
+	for _, event := range received.deliveries {
+		for _, recipient := range h.socketsByBusiness[event.businessID] {
+			if event.audience.includes(recipient.identity) {
+				recipient.enqueue([]byte(event.message))
 			}
 		}
 	}

@@ -75,6 +75,10 @@ func (p *Publisher) CloseSessions(sessionIDs ...uuid.UUID) {
 
 // Run sends queued events until ctx is cancelled. Call Flush afterwards.
 func (p *Publisher) Run(ctx context.Context) {
+	var announcer sync.WaitGroup
+	defer announcer.Wait()
+	announcer.Go(func() { p.announcePresence(ctx) })
+
 	flushContext := context.WithoutCancel(ctx)
 	isFailing := false
 	for ctx.Err() == nil {
@@ -125,6 +129,10 @@ func (p *Publisher) sendBatch(ctx context.Context, events []Event, endedSessions
 	if err != nil {
 		return err
 	}
+	return p.sendPayload(ctx, payload)
+}
+
+func (p *Publisher) sendPayload(ctx context.Context, payload []byte) error {
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
 	return p.redis.Publish(ctx, p.channel, payload).Err()

@@ -2,7 +2,6 @@ package live
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"sync"
 	"time"
@@ -53,6 +52,7 @@ func (h *Hub) receiveBatches(ctx context.Context) error {
 		}
 	})
 
+	publishers := presenceTable{}
 	for {
 		received, err := subscription.ReceiveTimeout(ctx, receiveTimeout)
 		if err != nil {
@@ -64,9 +64,14 @@ func (h *Hub) receiveBatches(ctx context.Context) error {
 		case *redis.Message:
 			decoded, err := decodeBatch(received.Payload)
 			if err != nil {
-				return fmt.Errorf("decode live batch: %w", err)
+				return err
 			}
+			publishers.recordBatch(decoded)
 			h.dispatchBatch(decoded)
+		}
+		if publishers.removeSilent() {
+			h.options.Logger.Warn("an instance stopped publishing without notice; closing sockets so that clients refetch")
+			h.closeAllSockets()
 		}
 	}
 }

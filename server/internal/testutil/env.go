@@ -36,7 +36,8 @@ const (
 
 	webhookSecret = "whsec_dGVzdC1vbmx5LXdlYmhvb2stc2VjcmV0LTAwMDA="
 
-	// With the confirmation pools, these stay within testdb.MaxConnections.
+	// With the confirmation pool and a command's pool, poolSize stays within
+	// testdb.MaxConnections.
 	poolSize       = 4
 	secondPoolSize = 2
 )

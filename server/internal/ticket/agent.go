@@ -45,7 +45,7 @@ func GetForAgent(db *gorm.DB, id uuid.UUID) (Summary, []api.TicketMessage, error
 }
 
 // Reply adds an agent's message. As for a plain INSERT, a trigger marks the
-// ticket answered and ReplyJob publishes the event.
+// ticket answered and ReplyJobName publishes the event.
 func Reply(db *gorm.DB, id uuid.UUID, rawBody string) error {
 	body, err := input.ReadField("message", rawBody, input.RequiredText(MaxBodyLength))
 	if err != nil {

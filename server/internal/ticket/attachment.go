@@ -32,8 +32,8 @@ const (
 
 // The job that runs DeleteUnusedAttachments.
 const (
-	CleanupJob      = "ticket:delete_unused_attachments"
-	CleanupInterval = time.Hour
+	CleanupJobName     = "ticket:delete-unused-attachments"
+	CleanupJobInterval = time.Hour
 )
 
 const (

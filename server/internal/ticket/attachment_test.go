@@ -145,7 +145,7 @@ func TestCleanupDeletesOnlyOldUnusedUploads(t *testing.T) {
 	env.Clock.Advance(ticket.UnusedAttachmentLifetime)
 	recentID := owner.UploadImage()
 
-	env.RunJob(ticket.CleanupJob)
+	env.RunJob(ticket.CleanupJobName)
 
 	assert.ElementsMatch(t, []string{usedID.String(), recentID.String()}, listStoredFiles(t, env))
 }
@@ -157,7 +157,7 @@ func TestCleanupDeletesTheFilesOfAPurgedTicket(t *testing.T) {
 	env.Clock.Advance(ticket.UnusedAttachmentLifetime)
 	env.ExecuteSQL("DELETE FROM support_tickets")
 
-	env.RunJob(ticket.CleanupJob)
+	env.RunJob(ticket.CleanupJobName)
 
 	assert.Empty(t, listStoredFiles(t, env))
 }

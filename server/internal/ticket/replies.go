@@ -14,8 +14,8 @@ import (
 // The job that runs PublishReplies. An agent can reply with a plain INSERT, so
 // no code of ours runs that could trigger it.
 const (
-	ReplyJob      = "ticket:publish_replies"
-	ReplyInterval = time.Second
+	ReplyJobName     = "ticket:publish-replies"
+	ReplyJobInterval = time.Second
 )
 
 const replyBatchSize = 500

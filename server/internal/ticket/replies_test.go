@@ -115,7 +115,7 @@ func TestTwoInstancesPushAReplyOnce(t *testing.T) {
 
 	var runs sync.WaitGroup
 	for _, instance := range []*testutil.Env{env, second, env, second} {
-		runs.Go(func() { instance.RunJob(ticket.ReplyJob) })
+		runs.Go(func() { instance.RunJob(ticket.ReplyJobName) })
 	}
 	runs.Wait()
 
@@ -129,7 +129,7 @@ func TestReplyIsNotPushedToAnotherCashier(t *testing.T) {
 	authorSocket, otherSocket := author.OpenSocket(), other.OpenSocket()
 	insertAgentReply(env, author.CreateTicket().ID)
 
-	env.RunJob(ticket.ReplyJob)
+	env.RunJob(ticket.ReplyJobName)
 
 	assert.Empty(t, env.DrainEvents(otherSocket, owner.BusinessID))
 	assert.Equal(t, 1, countReplyEvents(env, authorSocket, owner.BusinessID))
@@ -142,7 +142,7 @@ func TestReplyStaysUnpublishedWhileRedisIsStopped(t *testing.T) {
 	env := testutil.Start(t, testutil.WithVariable("REDIS_URL", redis.URL))
 	insertAgentReply(env, env.RegisterMerchant().CreateTicket().ID)
 
-	require.Error(t, env.App.Jobs.RunJob(t.Context(), ticket.ReplyJob))
+	require.Error(t, env.App.Jobs.RunJob(t.Context(), ticket.ReplyJobName))
 
 	assert.Equal(t, 1, env.CountRows("ticket_messages", "author = 'agent' AND published_at IS NULL"))
 }

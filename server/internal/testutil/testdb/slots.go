@@ -9,11 +9,11 @@ import (
 )
 
 // MaxConnections is the connection budget of one test.
-const MaxConnections = 8
+const MaxConnections = 10
 
 const (
 	// reservedConnections covers one slot connection for each of 16 test
-	// processes, the superuser reserve and a development server.
+	// processes, the superuser reserve and the few tests of two instances.
 	reservedConnections = 36
 	slotLockClass       = 0x626f686e
 	slotPollInterval    = 20 * time.Millisecond
