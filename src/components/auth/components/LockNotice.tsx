@@ -24,7 +24,7 @@ export function LockNotice({ lockedUntil }: LockNoticeProps) {
       icon={Lock}
       title={title}
       message={t('auth.signIn.lockedMessage', {
-        count: Math.ceil(secondsLeft / 60),
+        count: Math.max(1, Math.round(secondsLeft / 60)),
       })}
     />
   );
