@@ -13,7 +13,7 @@ const MOVE_TRANSACTIONS = `
   FROM jsonb_to_recordset($2) AS moved ("upiRef" text, "withdrawalId" uuid, time timestamptz)
   WHERE business_id = $1 AND (upi_ref = moved."upiRef" OR withdrawal_id = moved."withdrawalId")`;
 
-/** Each statement derives one table's times from the business's transactions. */
+/** Each statement derives one table's values from the business's transactions. */
 const DEPENDENT_STATEMENTS = [
   `UPDATE ledger_entries SET created_at = t.settled_at
    FROM transactions t WHERE t.id = transaction_id AND t.business_id = $1`,
@@ -38,6 +38,12 @@ const DEPENDENT_STATEMENTS = [
    WHERE t.business_id = $1 AND t.type = 'collection' AND t.status = 'success'
    GROUP BY 1, 2, 3`,
 
+  `UPDATE wallets SET (day_paise, day_count) = (
+     SELECT coalesce(sum(amount_paise), 0), coalesce(sum(payment_count), 0)
+     FROM daily_totals
+     WHERE business_id = $1 AND day = (wallets.updated_at AT TIME ZONE 'Asia/Kolkata')::date)
+   WHERE business_id = $1`,
+
   ...[
     ['businesses', 'id'],
     ['users', 'business_id'],
@@ -52,7 +58,7 @@ const DEPENDENT_STATEMENTS = [
 
 /**
  * Moves transactions into the past, with their ledger entries, requests,
- * withdrawals and daily totals. `times` must keep the order in which the
+ * withdrawals and totals. `times` must keep the order in which the
  * transactions settled, or the running balance would be out of order.
  */
 export async function backdateTransactions(

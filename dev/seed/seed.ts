@@ -1,5 +1,6 @@
 import { Merchant } from '../api/Merchant';
 import { runQuery } from '../stack/postgres';
+import { runServerCommand } from '../stack/server';
 import type { Stack } from '../stack/stack';
 import {
   CASHIER_CREDENTIALS,
@@ -32,6 +33,9 @@ export async function seedDatabase(stack: Stack): Promise<void> {
     "UPDATE businesses SET status = 'suspended' WHERE id = $1",
     [suspendedOwner.business.id]
   );
+
+  // Backdating writes past the server, so a schema change can break it unnoticed.
+  await runServerCommand(stack.environment, ['ledger', 'verify']);
 
   // These codes are spent, and would be mistaken for sign-in codes.
   stack.inbox.clearMessages();
