@@ -1,31 +1,11 @@
-import type { Page } from '@playwright/test';
-import { decodeQrImage, expect, requireData, test } from './support';
-import type { App, Merchant } from './support';
-import { getHistoryRows, openTab, pressButton } from './support/money';
-
-async function openHistory(app: App, merchant: Merchant) {
-  await app.open(merchant);
-  await openTab(app.page, 'Transactions');
-  await expect(app.page.getByTestId('totals-amount')).toBeVisible();
-}
-
-async function chooseFilter(page: Page, filter: string, option: string) {
-  await pressButton(page, filter);
-  await page.getByRole('radio', { name: option, exact: true }).click();
-}
-
-function getKolkataDay(daysAgo: number): string {
-  return new Date(Date.now() - daysAgo * 86_400_000).toLocaleDateString(
-    'en-CA',
-    { timeZone: 'Asia/Kolkata' }
-  );
-}
-
-function scrollHistory(page: Page, distance: number) {
-  return page
-    .getByTestId('transaction-list')
-    .evaluate((list, top) => list.scrollBy({ top }), distance);
-}
+import { decodeQrImage, expect, test } from './support';
+import {
+  chooseFilter,
+  getHistoryRows,
+  getKolkataDay,
+  openHistory,
+  pressButton,
+} from './support/money';
 
 test.describe('with a morning of payments', () => {
   test.beforeEach(async ({ app, owner, provider }) => {
@@ -97,6 +77,19 @@ test.describe('with a morning of payments', () => {
     await expect(page.getByTestId('day-header')).toHaveText('Today₹410.50');
   });
 
+  test('getting help opens a ticket form linked to the payment', async ({
+    page,
+  }) => {
+    await getHistoryRows(page).filter({ hasText: 'Parcel' }).click();
+
+    await pressButton(page, 'Get help with this payment');
+
+    await expect(page.getByLabel('Subject')).toBeVisible();
+    await expect(
+      page.getByText('Parcel', { exact: true }).filter({ visible: true })
+    ).toHaveCount(1);
+  });
+
   test('the statement reaches the share sheet as CSV', async ({
     app,
     page,
@@ -151,118 +144,4 @@ test("the owner sees today's total by cashier", async ({
     'You1 payment₹200.00',
     'Shop QR1 payment₹50.00',
   ]);
-});
-
-test.describe('with a week of payments', () => {
-  test.slow();
-  test.beforeEach(({ addWeekOfHistory }) => addWeekOfHistory());
-
-  test("a custom range shows that range's total", async ({
-    app,
-    page,
-    owner,
-  }) => {
-    const range = { from: getKolkataDay(4), to: getKolkataDay(2) };
-    const expected = await requireData(
-      owner.api.GET('/totals', { params: { query: range } })
-    );
-    await openHistory(app, owner);
-
-    await chooseFilter(page, 'Date', 'Choose dates');
-    for (const [label, day] of [
-      ['From', range.from],
-      ['To', range.to],
-    ] as const) {
-      await page.getByRole('button', { name: `${label}: ` }).click();
-      await page.getByLabel(label, { exact: true }).fill(day);
-      await pressButton(page, 'Done');
-    }
-    await pressButton(page, 'Show transactions');
-
-    const rupees = (expected.amountPaise / 100).toLocaleString('en-IN', {
-      style: 'currency',
-      currency: 'INR',
-    });
-    await expect(page.getByTestId('totals-card')).toContainText(
-      `${rupees}${expected.count} payments`
-    );
-  });
-
-  test('scrolling loads pages back to the first day', async ({
-    app,
-    page,
-    owner,
-  }) => {
-    const { days } = await requireData(owner.api.GET('/totals'));
-    const firstDay = new Date(String(days[0]?.date)).toLocaleDateString(
-      'en-GB',
-      { day: 'numeric', month: 'short', timeZone: 'UTC' }
-    );
-    const header = page
-      .getByTestId('day-header')
-      .filter({ hasText: new RegExp(`^${firstDay.slice(0, 5)}`) });
-    await openHistory(app, owner);
-
-    await expect
-      .poll(
-        async () => {
-          await scrollHistory(page, 800);
-          return header.count();
-        },
-        { intervals: [100], timeout: 60_000 }
-      )
-      .toBe(1);
-  });
-
-  test('a scrolled list stays still when a payment arrives', async ({
-    app,
-    page,
-    owner,
-  }) => {
-    const readRowAtCenter = () =>
-      page.evaluate(() => {
-        const row = document
-          .elementFromPoint(195, 500)
-          ?.closest('[data-testid="transaction-row"]');
-        return (
-          row && {
-            text: row.textContent,
-            top: Math.round(row.getBoundingClientRect().top),
-          }
-        );
-      });
-    await openHistory(app, owner);
-    await expect
-      .poll(async () => {
-        await scrollHistory(page, 700);
-        return readRowAtCenter();
-      })
-      .toBeTruthy();
-    const totalBefore = await page.getByTestId('totals-amount').innerText();
-    const expected = await readRowAtCenter();
-
-    await owner.receiveStaticPayment(12_345);
-
-    await expect(page.getByTestId('totals-amount')).not.toHaveText(totalBefore);
-    expect(await readRowAtCenter()).toEqual(expected);
-  });
-
-  test('a cashier sees today alone, without date filter or statement', async ({
-    app,
-    page,
-    cashier,
-  }) => {
-    await cashier.collectPayment(12_000, { note: 'Table 2' });
-    await openHistory(app, cashier);
-
-    await scrollHistory(page, 100_000);
-
-    await expect(page.getByTestId('totals-card')).toContainText('Today');
-    await expect(
-      page.getByTestId('day-header').filter({ hasNotText: 'Today' })
-    ).toHaveCount(0);
-    await expect(
-      page.getByRole('button', { name: /^(Date|Get statement)/ })
-    ).toHaveCount(0);
-  });
 });

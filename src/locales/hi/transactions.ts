@@ -104,7 +104,7 @@ export const transactions: Translation<typeof source> = {
     chart: '{{unit}}। सबसे ज़्यादा: {{amount}}, {{period}}।',
   },
   empty: {
-    title: 'अभी कोई पेमेंट नहीं — QR बनाकर पैसे लें',
+    title: 'अभी कोई पेमेंट नहीं — पहली बोहनी करें',
     titleToday: 'आज अभी कोई पेमेंट नहीं आया',
     message: 'हर पेमेंट आते ही यहाँ दिखेगा।',
     action: 'पेमेंट लें',
