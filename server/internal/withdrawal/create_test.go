@@ -85,6 +85,7 @@ func TestRepeatReturnsTheOriginalEvenWhenANewWithdrawalWouldBeRefused(t *testing
 	request := testutil.NewWithdrawalRequest(owner.accountID, 500_00)
 	expected := testutil.Decode[api.Withdrawal](owner.Post("/withdrawals", request), http.StatusOK)
 	owner.Delete("/bank-accounts/" + owner.accountID.String()).RequireStatus(http.StatusNoContent)
+	require.Equal(t, request.RequestID, expected.RequestID)
 
 	request.RequestID = uuid.MustParse(request.RequestID).String()
 	actual := testutil.Decode[api.Withdrawal](owner.Post("/withdrawals", request), http.StatusOK)

@@ -7,6 +7,7 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/bankaccount"
+	"bohni/server/internal/input"
 	"bohni/server/internal/ledger"
 )
 
@@ -56,6 +57,7 @@ func (w *Withdrawal) newTransaction(transactionType api.TransactionType, status 
 func (w *Withdrawal) ToAPI() api.Withdrawal {
 	return api.Withdrawal{
 		ID:            w.ID,
+		RequestID:     input.FormatRequestID(w.RequestID),
 		BusinessID:    w.BusinessID,
 		BankAccountID: w.BankAccountID,
 		TransactionID: w.TransactionID,
