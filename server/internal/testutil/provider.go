@@ -114,7 +114,10 @@ func (p *ProviderFake) writePayoutStatus(writer http.ResponseWriter, request *ht
 func recordCalls[T any](fake *ProviderFake, calls *[]T) http.Handler {
 	return fake.newHandler(func(writer http.ResponseWriter, _ *http.Request, body []byte) {
 		var call T
-		assert.NoError(fake.t, json.Unmarshal(body, &call))
+		if !assert.NoError(fake.t, json.Unmarshal(body, &call)) {
+			writer.WriteHeader(http.StatusBadRequest)
+			return
+		}
 		*calls = append(*calls, call)
 		writer.WriteHeader(http.StatusAccepted)
 	})

@@ -44,8 +44,8 @@ func DeleteKeys(t testing.TB, client *redis.Client, keyPrefix string) {
 	t.Helper()
 	ctx := context.Background()
 	keys := client.Scan(ctx, 0, "*"+keyPrefix+"*", scanBatchSize).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(t, client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(t, client.Del(ctx, key).Err())
 	}
 	require.NoError(t, keys.Err())
 	require.NoError(t, client.SRem(ctx, "asynq:queues", keyPrefix+":jobs").Err())
