@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { expect, requireData, test } from '../support';
 import {
   attachPhoto,
@@ -20,7 +21,7 @@ test('support', async ({
   t,
   capture,
 }) => {
-  const getButton = (key: Parameters<typeof t>[0]) =>
+  const getButton = (key: ParseKeys) =>
     page.getByRole('button', { name: t(key), exact: true });
   await owner.collectPayment(25000, { note: 'Table 4' });
   await owner.collectPayment(42000, { note: 'Parcel' });
