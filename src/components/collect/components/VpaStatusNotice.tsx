@@ -5,8 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../hooks';
 import { Notice } from '../../ui';
 
+interface VpaStatusNoticeProps {
+  /** False on the profile itself, where the UPI ID is changed. */
+  hasProfileLink?: boolean;
+}
+
 /** Renders nothing once the provider has verified the business's UPI ID. */
-export function VpaStatusNotice() {
+export function VpaStatusNotice({
+  hasProfileLink = true,
+}: VpaStatusNoticeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { business, isOwner } = useMe();
@@ -34,7 +41,7 @@ export function VpaStatusNotice() {
       title={t('collect.vpa.failedTitle')}
       message={[business.vpaFailureReason, advice].filter(Boolean).join('\n')}
       action={
-        isOwner
+        isOwner && hasProfileLink
           ? {
               label: t('collect.vpa.correct'),
               onPress: () => navigation.navigate('Profile'),
