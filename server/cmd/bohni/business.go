@@ -11,16 +11,18 @@ import (
 	"bohni/server/api"
 	"bohni/server/internal/app"
 	"bohni/server/internal/backoffice"
+	"bohni/server/internal/withdrawal"
 )
 
 const defaultBusinessLimit = 100
 
 func newBusinessCommand() *cobra.Command {
-	command := &cobra.Command{Use: "business", Short: "List, suspend and activate businesses"}
+	command := &cobra.Command{Use: "business", Short: "List, suspend, activate and pay out businesses"}
 	command.AddCommand(
 		newBusinessListCommand(),
 		newBusinessStatusCommand("suspend", "Stop a business from collecting and withdrawing", api.BusinessStatusSuspended),
 		newBusinessStatusCommand("activate", "Lift a business's suspension", api.BusinessStatusActive),
+		newBusinessPayoutCommand(),
 	)
 	return command
 }
@@ -86,4 +88,24 @@ func newBusinessStatusCommand(name, description string, status api.BusinessStatu
 		return nil
 	})
 	return command
+}
+
+func newBusinessPayoutCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "payout BUSINESS_ID",
+		Short: "Pay a deleted business's balance to its newest verified bank account",
+		Args:  cobra.ExactArgs(1),
+		RunE: withDatabase(func(ctx context.Context, cmd *cobra.Command, args []string, operator *app.Operator) error {
+			id, err := parseID("BUSINESS_ID", args[0])
+			if err != nil {
+				return err
+			}
+			payout, err := withdrawal.NewService(withdrawal.Options{DB: operator.DB, Clock: operator.Clock}).CreateFinalPayout(ctx, id)
+			if err != nil {
+				return err
+			}
+			fmt.Fprintf(cmd.OutOrStdout(), "Withdrawal %s of %d paise to the account ending in %s is requested.\n", payout.ID, payout.AmountPaise, payout.AccountLast4)
+			return nil
+		}),
+	}
 }
