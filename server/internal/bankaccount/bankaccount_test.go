@@ -157,9 +157,10 @@ func TestCashierIsRefusedOnEveryRoute(t *testing.T) {
 
 func TestChangesAreReportedToTheOwnersMobile(t *testing.T) {
 	env, owner := startMerchant(t)
-	account := addAccount(owner, newRequest())
-	owner.Delete("/bank-accounts/" + account.ID.String()).RequireStatus(http.StatusNoContent)
 
+	account := addAccount(owner, newRequest())
+	env.RunJob(notice.DeliveryJobName)
+	owner.Delete("/bank-accounts/" + account.ID.String()).RequireStatus(http.StatusNoContent)
 	env.RunJob(notice.DeliveryJobName)
 
 	actual := env.Mail.GetMessages(owner.Mobile)

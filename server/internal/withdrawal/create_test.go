@@ -42,6 +42,15 @@ func TestWithdrawalHoldsTheAmountWithAPendingDebit(t *testing.T) {
 	assert.Equal(t, &api.TransactionPayout{WithdrawalID: actual.ID, IFSC: "HDFC0000053", AccountLast4: actual.AccountLast4}, debits[0].Payout)
 }
 
+func TestWithdrawalEchoesItsRequestID(t *testing.T) {
+	owner := startMerchant(t)
+	request := testutil.NewWithdrawalRequest(owner.accountID, 100_00)
+
+	actual := testutil.Decode[api.Withdrawal](owner.Post("/withdrawals", request), http.StatusOK)
+
+	assert.Equal(t, request.RequestID, actual.RequestID)
+}
+
 func TestAmountBelowTheMinimumIsRefused(t *testing.T) {
 	owner := startMerchant(t)
 
@@ -85,7 +94,6 @@ func TestRepeatReturnsTheOriginalEvenWhenANewWithdrawalWouldBeRefused(t *testing
 	request := testutil.NewWithdrawalRequest(owner.accountID, 500_00)
 	expected := testutil.Decode[api.Withdrawal](owner.Post("/withdrawals", request), http.StatusOK)
 	owner.Delete("/bank-accounts/" + owner.accountID.String()).RequireStatus(http.StatusNoContent)
-	require.Equal(t, request.RequestID, expected.RequestID)
 
 	request.RequestID = uuid.MustParse(request.RequestID).String()
 	actual := testutil.Decode[api.Withdrawal](owner.Post("/withdrawals", request), http.StatusOK)
