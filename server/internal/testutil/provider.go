@@ -114,7 +114,8 @@ func (p *ProviderFake) writePayoutStatus(writer http.ResponseWriter, request *ht
 func recordCalls[T any](fake *ProviderFake, calls *[]T) http.Handler {
 	return fake.newHandler(func(writer http.ResponseWriter, _ *http.Request, body []byte) {
 		var call T
-		if !assert.NoError(fake.t, json.Unmarshal(body, &call)) {
+		if err := json.Unmarshal(body, &call); err != nil {
+			fake.t.Errorf("decode provider call: %v", err)
 			writer.WriteHeader(http.StatusBadRequest)
 			return
 		}
