@@ -174,7 +174,7 @@ test('a withdrawal whose response is lost is found without a retry', async ({
 
   await app.enterPin(owner.credentials.pin);
 
-  await expect(page.getByText('It went through')).toBeVisible();
+  await expect(page.getByText('We got your request')).toBeVisible();
   await pressButton(page, 'View withdrawal');
   await expect(page.getByTestId('status-card')).toContainText('₹200.00');
 });

@@ -10,7 +10,6 @@ export const wallet = {
     chooseAccount: 'Choose an account',
     continue: 'Continue',
     pinMessage: 'Withdraw {{amount}} to {{account}}',
-    requested: 'Withdrawal of {{amount}} requested',
     earlierSucceeded:
       "Your earlier withdrawal did go through, so this one wasn't sent. Continue only if you want a second one.",
     unconfirmed: {
@@ -21,7 +20,7 @@ export const wallet = {
       later: 'Not now',
     },
     applied: {
-      title: 'It went through',
+      title: 'We got your request',
       message:
         "We received your {{amount}} withdrawal. There's no need to send it again.",
       another: 'Make another withdrawal',

@@ -13,7 +13,6 @@ export const wallet: Translation<typeof source> = {
     chooseAccount: 'खाता चुनें',
     continue: 'आगे बढ़ें',
     pinMessage: '{{account}} में {{amount}} भेजने के लिए',
-    requested: '{{amount}} की निकासी दर्ज हो गई',
     earlierSucceeded:
       'आपकी पिछली निकासी दर्ज हो चुकी थी, इसलिए यह नहीं भेजी गई। दूसरी निकासी चाहिए तभी आगे बढ़ें।',
     unconfirmed: {

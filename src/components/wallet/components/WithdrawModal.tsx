@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorText, useIsOnline } from '../../../hooks';
 import { ApiError, hasErrorCode } from '../../../services';
-import { showToast } from '../../../stores';
 import type { BankAccount, Withdrawal } from '../../../types';
 import { formatBankAccount, formatRupees } from '../../../utils';
 import { Button, Dialog, PinPad } from '../../ui';
@@ -57,14 +56,6 @@ export function WithdrawModal({
     form.reset();
   }
 
-  function showOutcome({ id, amountPaise }: Withdrawal) {
-    resetWithdrawal();
-    showToast(
-      t('wallet.withdraw.requested', { amount: formatRupees(amountPaise) })
-    );
-    navigation.navigate('WithdrawalDetail', { withdrawalId: id });
-  }
-
   function handleError(error: Error) {
     if (hasErrorCode(error, 'wrong_pin')) {
       return;
@@ -92,7 +83,8 @@ export function WithdrawModal({
 
   function handleHidden() {
     if (outcome) {
-      showOutcome(outcome);
+      resetWithdrawal();
+      navigation.navigate('WithdrawalDetail', { withdrawalId: outcome.id });
     }
     setOutcome(undefined);
     mutation.reset();
