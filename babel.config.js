@@ -1,3 +1,11 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Without the version, Babel copies its newer helpers into every module.
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: runtimeVersion },
+    ],
+  ],
 };
