@@ -53,7 +53,7 @@ test('profile', async ({ account, owner, cashier, runSql, t, capture }) => {
     owner.business.id,
   ]);
   await account.openMore(cashier, owner.business.displayName);
-  await account.expectText(t('more.vpa.verifyingTitle'));
+  await account.expectText(t('collect.vpa.verifyingTitle'));
   await capture('more/profile-cashier-verifying');
 
   await runSql(
@@ -61,7 +61,7 @@ test('profile', async ({ account, owner, cashier, runSql, t, capture }) => {
     [owner.business.id, LONG_NAME]
   );
   await account.openMore(owner, LONG_NAME);
-  await account.expectText(t('more.vpa.failedTitle'));
+  await account.expectText(t('collect.vpa.failedTitle'));
   await capture('more/profile-failed-long-name');
 });
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services';
-import { Button, PinPad, Screen } from '../ui';
+import { Button, PinPad, Screen, StepHeader } from '../ui';
 import { StepEndedScreen } from './components/StepEndedScreen';
-import { StepHeader } from './components/StepHeader';
 import { useVerifySignInPin } from './hooks/authMutations';
 
 export function SignInPinScreen({

@@ -2,7 +2,6 @@ export { FormScreen } from './components/FormScreen';
 export { NewPinEntry } from './components/NewPinEntry';
 export { OtpEntry } from './components/OtpEntry';
 export { SignOutDialog } from './components/SignOutDialog';
-export { StepHeader } from './components/StepHeader';
 export { useAccountFields } from './hooks/useAccountFields';
 export { useAccountForm } from './hooks/useAccountForm';
 export { useOpenWebPage } from './hooks/useOpenWebPage';

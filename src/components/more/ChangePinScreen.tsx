@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText, useIsOnline } from '../../hooks';
 import { hasErrorCode } from '../../services';
 import type { Schemas } from '../../types';
-import { NewPinEntry, SignOutDialog, StepHeader } from '../auth';
-import { Button, PinPad, Screen } from '../ui';
+import { NewPinEntry, SignOutDialog } from '../auth';
+import { Button, PinPad, Screen, StepHeader } from '../ui';
 import { useChangePin } from './hooks/securityMutations';
 import { useEditScreen } from './hooks/useEditScreen';
 

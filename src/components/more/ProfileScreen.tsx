@@ -3,11 +3,11 @@ import { useMe, useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { queryKeys } from '../../services';
 import { formatDayAs, formatMobile, toDay } from '../../utils';
+import { VpaStatusNotice } from '../collect';
 import { Badge, Card, Screen, Text } from '../ui';
 import { Avatar } from './components/Avatar';
 import { ProfileRow } from './components/ProfileRow';
 import { SettingsSection } from './components/SettingsSection';
-import { VpaNotice } from './components/VpaNotice';
 
 const verificationTones = {
   verified: 'success',
@@ -42,7 +42,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           {t('more.profile.since', { month: registrationMonth })}
         </Text>
       </Card>
-      <VpaNotice />
+      <VpaStatusNotice />
       <SettingsSection title={t('more.sections.business')}>
         <ProfileRow
           label={t('auth.fields.displayName')}

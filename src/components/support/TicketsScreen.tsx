@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQueries, useRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
 import { flattenPages, queryKeys } from '../../services';
-import { PagedList } from '../transactions';
-import { Button, EmptyState, Screen } from '../ui';
+import { Button, EmptyState, PagedList, Screen } from '../ui';
 import { TicketRow } from './components/TicketRow';
 
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {

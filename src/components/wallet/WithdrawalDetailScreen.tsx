@@ -4,8 +4,16 @@ import type { ScreenProps } from '../../navigation/types';
 import { queryKeys } from '../../services';
 import type { Withdrawal } from '../../types';
 import { formatBankAccount, formatUpiReference } from '../../utils';
-import { StatusCard, Timeline } from '../transactions';
-import { Button, Card, DetailRow, Notice, QueryFallback, Screen } from '../ui';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Notice,
+  QueryFallback,
+  Screen,
+  StatusCard,
+  Timeline,
+} from '../ui';
 import { useWithdrawal } from './hooks/useWithdrawals';
 import {
   getWithdrawalBadge,

@@ -10,8 +10,15 @@ import {
   formatRecentTime,
   formatRupees,
 } from '../../utils';
-import { PagedList } from '../transactions';
-import { Badge, EmptyState, IconCircle, ListRow, Screen, Text } from '../ui';
+import {
+  Badge,
+  EmptyState,
+  IconCircle,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+} from '../ui';
 import { useWithdrawals } from './hooks/useWithdrawals';
 import {
   getWithdrawalBadge,

@@ -39,6 +39,11 @@ export const common = {
   },
   suspended: "Your business is suspended. You can't collect or withdraw.",
   getHelp: 'Get help',
+  list: {
+    loadMoreFailed: "Older entries didn't load.",
+    loadMoreOffline: "Older entries will load when you're back online.",
+    loadMore: 'Show older entries',
+  },
   discard: {
     title: 'Discard what you typed?',
     message: "It hasn't been saved, and will be lost if you leave.",

@@ -56,16 +56,6 @@ export const more = {
       "We'll verify that the new UPI ID is yours. Replace any QR you've printed, because the current one isn't verified.",
     pinMessage: 'To change your UPI ID to {{vpa}}',
     saved: 'UPI ID changed',
-    verifyingTitle: "We're verifying your UPI ID",
-    verifyingMessage:
-      "QRs with an amount work already. Payments to your shop QR reach the wallet once it's verified.",
-    failedTitle: "We couldn't verify your UPI ID",
-    failedAdvice: {
-      owner:
-        "Payments to your shop QR won't reach the wallet until you correct it below.",
-      cashier:
-        "Payments to the shop QR won't reach the wallet until the owner corrects it.",
-    },
   },
   mobile: {
     verifyTitle: 'Verify your mobile',

@@ -114,11 +114,6 @@ export const transactions = {
     searchMessage:
       'Try the last digits of the UPI reference, the exact amount or a word from the note.',
   },
-  list: {
-    loadMoreFailed: "Older entries didn't load.",
-    loadMoreOffline: "Older entries will load when you're back online.",
-    loadMore: 'Show older entries',
-  },
   statement: {
     open: 'Get statement',
     title: 'Statement',

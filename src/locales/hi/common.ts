@@ -43,6 +43,11 @@ export const common: Translation<typeof source> = {
   },
   suspended: 'आपका बिज़नेस निलंबित है। अभी पैसे ले या निकाल नहीं सकते।',
   getHelp: 'मदद लें',
+  list: {
+    loadMoreFailed: 'पुरानी एंट्री लोड नहीं हुईं।',
+    loadMoreOffline: 'इंटरनेट आने पर पुरानी एंट्री दिखेंगी।',
+    loadMore: 'पुरानी एंट्री दिखाएँ',
+  },
   discard: {
     title: 'लिखा हुआ हटा दें?',
     message: 'यह सेव नहीं हुआ है। बाहर जाने पर मिट जाएगा।',

@@ -58,14 +58,6 @@ export const more: Translation<typeof source> = {
       'हम जाँचेंगे कि नई UPI ID आपकी है। अभी की UPI ID सत्यापित नहीं है, इसलिए छपे हुए QR बदल दें।',
     pinMessage: 'UPI ID बदलकर {{vpa}} करने के लिए',
     saved: 'UPI ID बदल गई',
-    verifyingTitle: 'आपकी UPI ID की जाँच हो रही है',
-    verifyingMessage:
-      'रकम वाले QR अभी से चलेंगे। दुकान के QR का पैसा जाँच पूरी होने पर वॉलेट में आएगा।',
-    failedTitle: 'आपकी UPI ID सत्यापित नहीं हो पाई',
-    failedAdvice: {
-      owner: 'नीचे इसे ठीक करने तक दुकान के QR का पैसा वॉलेट में नहीं आएगा।',
-      cashier: 'मालिक के ठीक करने तक दुकान के QR का पैसा वॉलेट में नहीं आएगा।',
-    },
   },
   mobile: {
     verifyTitle: 'मोबाइल नंबर की पुष्टि करें',

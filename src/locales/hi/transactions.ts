@@ -114,11 +114,6 @@ export const transactions: Translation<typeof source> = {
     message: 'इन फ़िल्टर में कोई लेन-देन नहीं है। तारीख़ बदलें या फ़िल्टर हटाएँ।',
     searchMessage: 'UPI रेफ़रेंस के आख़िरी अंक, पूरी रकम या नोट का कोई शब्द लिखकर देखें।',
   },
-  list: {
-    loadMoreFailed: 'पुरानी एंट्री लोड नहीं हुईं।',
-    loadMoreOffline: 'इंटरनेट आने पर पुरानी एंट्री दिखेंगी।',
-    loadMore: 'पुरानी एंट्री दिखाएँ',
-  },
   statement: {
     open: 'स्टेटमेंट लें',
     title: 'स्टेटमेंट',

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../hooks';
 import { validatePin } from '../../../utils';
-import { PinPad } from '../../ui';
-import { StepHeader } from './StepHeader';
+import { PinPad, StepHeader } from '../../ui';
 
 interface NewPinEntryProps {
   title: string;

@@ -8,11 +8,10 @@ import { useErrorText } from '../../../hooks';
 import { ApiError } from '../../../services';
 import { colors, spacing } from '../../../theme';
 import type { OtpDelivery } from '../../../types';
-import { Button, FieldError } from '../../ui';
+import { Button, FieldError, StepHeader } from '../../ui';
 import { useOtpResend } from '../hooks/useOtpResend';
 import { OtpField } from './OtpField';
 import { OtpResend } from './OtpResend';
-import { StepHeader } from './StepHeader';
 
 interface OtpEntryProps {
   title?: string;

@@ -5,18 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../hooks';
 import { Notice } from '../../ui';
 
-interface VpaStatusNoticeProps {
-  /** False on the profile itself, where the UPI ID is changed. */
-  hasProfileLink?: boolean;
-}
-
 /** Renders nothing once the provider has verified the business's UPI ID. */
-export function VpaStatusNotice({
-  hasProfileLink = true,
-}: VpaStatusNoticeProps) {
+export function VpaStatusNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { business, isOwner } = useMe();
+  const { business, isOwner, isSuspended } = useMe();
 
   if (business.vpaStatus === 'verified') {
     return null;
@@ -41,10 +34,10 @@ export function VpaStatusNotice({
       title={t('collect.vpa.failedTitle')}
       message={[business.vpaFailureReason, advice].filter(Boolean).join('\n')}
       action={
-        isOwner && hasProfileLink
+        isOwner && !isSuspended
           ? {
               label: t('collect.vpa.correct'),
-              onPress: () => navigation.navigate('Profile'),
+              onPress: () => navigation.navigate('ChangeVpa'),
             }
           : undefined
       }

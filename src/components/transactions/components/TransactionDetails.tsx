@@ -6,11 +6,9 @@ import {
   formatRupees,
   formatUpiReference,
 } from '../../../utils';
-import { Card, DetailRow, Notice } from '../../ui';
+import { Card, DetailRow, Notice, StatusCard, Timeline } from '../../ui';
 import { getExplanation, getTimelineSteps } from '../utils/describeProgress';
 import { getTransactionIcon } from '../utils/describeTransaction';
-import { StatusCard } from './StatusCard';
-import { Timeline } from './Timeline';
 
 const tonesByStatus = {
   pending: 'warning',

@@ -12,12 +12,11 @@ import { useApiQueries, useMe, useRefresh, useToday } from '../../../hooks';
 import { flattenPages, queryKeys } from '../../../services';
 import type { TransactionFilters } from '../../../services';
 import { toDay } from '../../../utils';
-import { EmptyState } from '../../ui';
+import { EmptyState, PagedList } from '../../ui';
 import { getMonthStart } from '../utils/dateRanges';
 import type { RangeSelection } from '../utils/dateRanges';
 import { groupByDay } from '../utils/groupByDay';
 import { DayHeader } from './DayHeader';
-import { PagedList } from './PagedList';
 import { TotalsCard } from './TotalsCard';
 import { TransactionRow } from './TransactionRow';
 

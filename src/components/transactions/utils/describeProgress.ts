@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Transaction } from '../../../types';
-import type { TimelineStep } from '../components/Timeline';
+import type { TimelineStep } from '../../ui';
 
 /** Says what a transaction means for the user's money, unless that is plain. */
 export function getExplanation(

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Tone } from '../../../theme';
 import type { Withdrawal, WithdrawalStatus } from '../../../types';
 import { getTransactionIcon } from '../../transactions';
-import type { TimelineStep } from '../../transactions';
+import type { TimelineStep } from '../../ui';
 
 const tonesByStatus: Record<WithdrawalStatus, Tone> = {
   requested: 'warning',

@@ -4,9 +4,10 @@ import {
   useAnnouncement,
   useIsCompact,
   useIsKeyboardVisible,
-} from '../../../hooks';
-import { spacing } from '../../../theme';
-import { IconCircle, Text } from '../../ui';
+} from '../../hooks';
+import { spacing } from '../../theme';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface StepHeaderProps {
   icon: LucideIcon;

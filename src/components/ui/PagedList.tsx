@@ -6,15 +6,13 @@ import { useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../../hooks';
-import { colors, radius, spacing } from '../../../theme';
-import {
-  Button,
-  Divider,
-  Notice,
-  PullToRefresh,
-  QueryFallback,
-} from '../../ui';
+import { useIsOnline } from '../../hooks';
+import { colors, radius, spacing } from '../../theme';
+import { Button } from './Button';
+import { Divider } from './Card';
+import { Notice } from './Notice';
+import { PullToRefresh } from './PullToRefresh';
+import { QueryFallback } from './QueryFallback';
 
 // FlashList keeps the first visible item still when rows arrive above it. At the
 // top of the list this item takes that role, so that new rows come into view.
@@ -41,12 +39,12 @@ function NextPageStatus({ query }: { query: PagedQuery }) {
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return <Notice message={t('transactions.list.loadMoreOffline')} />;
+    return <Notice message={t('common.list.loadMoreOffline')} />;
   }
   if (query.isFetchNextPageError && !query.isFetching) {
     return (
       <Notice
-        message={t('transactions.list.loadMoreFailed')}
+        message={t('common.list.loadMoreFailed')}
         action={{
           label: t('common.tryAgain'),
           onPress: () => query.fetchNextPage(),
@@ -56,7 +54,7 @@ function NextPageStatus({ query }: { query: PagedQuery }) {
   }
   return (
     <Button
-      label={t('transactions.list.loadMore')}
+      label={t('common.list.loadMore')}
       variant="link"
       isBusy={query.isFetching}
       onPress={() => query.fetchNextPage()}

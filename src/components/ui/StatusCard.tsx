@@ -1,9 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../../hooks';
-import { spacing } from '../../../theme';
-import type { Tone } from '../../../theme';
-import { AmountText, Badge, Card, IconCircle, Text } from '../../ui';
+import { useAnnouncement } from '../../hooks';
+import { spacing } from '../../theme';
+import type { Tone } from '../../theme';
+import { AmountText } from './AmountText';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface StatusCardProps {
   icon: { icon: LucideIcon; tone: Tone };

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, tones } from '../../../theme';
-import type { Tone } from '../../../theme';
-import { formatTimestamp } from '../../../utils';
-import { Card, Text } from '../../ui';
+import { colors, radius, spacing, tones } from '../../theme';
+import type { Tone } from '../../theme';
+import { formatTimestamp } from '../../utils';
+import { Card } from './Card';
+import { Text } from './Text';
 
 export interface TimelineStep {
   label: string;
