@@ -92,7 +92,7 @@ func checkPresent(value string) api.FieldErrorCode {
 	switch {
 	case value == "":
 		return api.FieldErrorCodeRequired
-	case !isStorable(value):
+	case !IsStorable(value):
 		return api.FieldErrorCodeInvalid
 	default:
 		return ""

@@ -75,14 +75,15 @@ func ParseAccountNumber(raw string) (string, api.FieldErrorCode) {
 	return matchPattern(strings.ToUpper(normalizeGrouped(raw)), accountNumberPattern, api.FieldErrorCodeAccountNumberInvalid)
 }
 
-// ParseRequestID reads a UUID with or without hyphens, in either case.
+// ParseRequestID reads a UUID with or without hyphens, in either case. It
+// refuses the nil UUID, which GORM treats as an absent primary key.
 func ParseRequestID(raw string) (uuid.UUID, api.FieldErrorCode) {
 	digits := normalizeGrouped(raw)
 	if digits == "" {
 		return uuid.Nil, api.FieldErrorCodeRequired
 	}
 	decoded, err := hex.DecodeString(digits)
-	if err != nil || len(decoded) != len(uuid.Nil) {
+	if err != nil || len(decoded) != len(uuid.Nil) || uuid.UUID(decoded) == uuid.Nil {
 		return uuid.Nil, api.FieldErrorCodeInvalid
 	}
 	return uuid.UUID(decoded), ""

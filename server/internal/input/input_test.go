@@ -187,3 +187,9 @@ func TestTextThatPostgreSQLCannotStoreIsInvalid(t *testing.T) {
 		assertRefuses(t, parse, api.FieldErrorCodeInvalid, "a\x00b", "a\xffb")
 	}
 }
+
+func TestNilRequestIDIsInvalid(t *testing.T) {
+	_, actual := input.ParseRequestID(strings.Repeat("0", 32))
+
+	assert.Equal(t, api.FieldErrorCodeInvalid, actual)
+}

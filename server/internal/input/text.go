@@ -56,7 +56,7 @@ func requireValue(parse Parser) Parser {
 }
 
 func parseText(raw string, maxLength int) (string, api.FieldErrorCode) {
-	if !isStorable(raw) {
+	if !IsStorable(raw) {
 		return "", api.FieldErrorCodeInvalid
 	}
 	text := strings.TrimFunc(strings.Map(removeInvisible, lineBreaks.Replace(raw)), isBlank)
@@ -68,8 +68,8 @@ func parseText(raw string, maxLength int) (string, api.FieldErrorCode) {
 	return norm.NFC.String(text), ""
 }
 
-// isStorable reports whether PostgreSQL accepts value as text.
-func isStorable(value string) bool {
+// IsStorable reports whether PostgreSQL accepts value as text.
+func IsStorable(value string) bool {
 	return utf8.ValidString(value) && !strings.ContainsRune(value, 0)
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"bohni/server/internal/input"
+	"bohni/server/internal/money"
 )
 
 // refusedNoteCharacters are the characters that providers reject in tn.
@@ -28,8 +29,8 @@ func BuildStaticURI(payee Payee, note string) string {
 // BuildDynamicURI returns the URI that asks for amountPaise, which must be
 // positive, under requestID.
 func BuildDynamicURI(payee Payee, note string, amountPaise int64, requestID uuid.UUID) string {
-	return fmt.Sprintf("%s&am=%d.%02d&cu=INR%s&tr=%s",
-		formatPayee(payee), amountPaise/100, amountPaise%100, formatNote(note), input.FormatRequestID(requestID))
+	return fmt.Sprintf("%s&am=%s&cu=INR%s&tr=%s",
+		formatPayee(payee), money.FormatDecimal(amountPaise), formatNote(note), input.FormatRequestID(requestID))
 }
 
 // formatPayee keeps the @ of pa literal, because some payer apps misread %40.

@@ -12,6 +12,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"bohni/server/internal/httpapi"
+	"bohni/server/internal/money"
 )
 
 var (
@@ -24,7 +25,7 @@ var (
 )
 
 var templates = template.Must(template.New("").Funcs(template.FuncMap{
-	"formatRupees":     formatRupees,
+	"formatRupees":     money.FormatRupees,
 	"formatReference":  formatReference,
 	"getStylesheet":    func() template.CSS { return template.CSS(stylesheet) },
 	"getPaymentScript": func() template.JS { return template.JS(paymentScript) },
