@@ -41,11 +41,15 @@ func NewOperator(settings config.Operator, timeSource clock.Clock, logger *slog.
 		return nil, err
 	}
 	redisClient := redis.NewClient(redisOptions)
+	publisher := live.NewPublisher(redisClient, settings.RedisKeyPrefix, logger)
+	if err := database.WatchCommits(db, publisher.ReportGap); err != nil {
+		return nil, err
+	}
 	return &Operator{
 		DB:        db,
 		Clock:     timeSource,
 		Logger:    logger,
-		Publisher: live.NewPublisher(redisClient, settings.RedisKeyPrefix, logger),
+		Publisher: publisher,
 		PublicURL: settings.PublicURL,
 		redis:     redisClient,
 	}, nil

@@ -12,6 +12,7 @@ import (
 	"bohni/server/internal/clock"
 	"bohni/server/internal/config"
 	"bohni/server/internal/database"
+	"bohni/server/internal/testutil"
 	"bohni/server/internal/testutil/testdb"
 )
 
@@ -54,6 +55,18 @@ func TestTerminatedConnectionIsTransient(t *testing.T) {
 	t.Parallel()
 
 	err := openDatabase(t).Exec("SELECT pg_terminate_backend(pg_backend_pid())").Error
+
+	assert.True(t, database.IsTransient(err), "error: %v", err)
+}
+
+func TestConnectionCutBeforeCommitIsTransient(t *testing.T) {
+	t.Parallel()
+	proxy := testutil.StartProxy(t, testdb.CreateEmpty(t))
+
+	err := openURL(t, proxy.URL).Transaction(func(*gorm.DB) error {
+		proxy.Stop()
+		return nil
+	})
 
 	assert.True(t, database.IsTransient(err), "error: %v", err)
 }

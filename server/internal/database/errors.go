@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -64,6 +65,9 @@ func IsTransient(err error) bool {
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isConnectError || isNetworkError || pgconn.SafeToRetry(err) ||
 		errors.Is(err, context.DeadlineExceeded) ||
+		errors.Is(err, ErrCommitUnknown) ||
+		errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, sql.ErrConnDone) ||
 		errors.Is(err, driver.ErrBadConn) ||
 		errors.Is(err, io.ErrUnexpectedEOF)
 }

@@ -73,6 +73,15 @@ func (p *Publisher) CloseSessions(sessionIDs ...uuid.UUID) {
 	p.wake()
 }
 
+// ReportGap closes the sockets of every instance, so that clients refetch. Call
+// it when a change may have been committed without its events.
+func (p *Publisher) ReportGap() {
+	p.mutex.Lock()
+	p.hasGap = true
+	p.mutex.Unlock()
+	p.wake()
+}
+
 // Run sends queued events until ctx is cancelled. Call Flush afterwards.
 func (p *Publisher) Run(ctx context.Context) {
 	var announcer sync.WaitGroup
