@@ -6,6 +6,8 @@ import {
   timeoutManager,
 } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import type { ModalProps } from 'react-native';
 import { applyLanguage } from '../locales';
 import { storage } from '../services/storage';
 import {
@@ -25,6 +27,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+
+// Jest runs the iOS code paths, but the preset's Modal never calls onDismiss.
+Object.assign(Modal.prototype, {
+  componentDidUpdate(this: { props: ModalProps }, previousProps: ModalProps) {
+    if (previousProps.visible && !this.props.visible) {
+      this.props.onDismiss?.();
+    }
+  },
+});
 
 // A busy machine can take longer than the default second to render a screen.
 configure({ asyncUtilTimeout: 10_000 });
