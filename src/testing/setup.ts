@@ -1,11 +1,12 @@
 import '@shopify/flash-list/jestSetup';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import {
   focusManager,
   notifyManager,
   onlineManager,
   timeoutManager,
 } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { ModalProps } from 'react-native';
 import { applyLanguage } from '../locales';
@@ -65,3 +66,6 @@ beforeEach(async () => {
   applyLanguage('en');
   await storage.clear();
 });
+
+// The automatic cleanup first yields to timers, which then update the app outside act().
+afterEach(cleanup);
