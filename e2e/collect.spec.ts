@@ -17,7 +17,7 @@ import {
 
 test.beforeEach(({ app, owner }) => app.open(owner));
 
-test('acceptance 3: a confirmed ₹250.00 collection shows as success, balance and credit', async ({
+test('acceptance check 3: a confirmed ₹250.00 collection shows as success, balance and credit', async ({
   page,
   provider,
   t,
@@ -36,7 +36,7 @@ test('acceptance 3: a confirmed ₹250.00 collection shows as success, balance a
   await expect(page.getByRole('button', { name: '+₹250.00' })).toBeVisible();
 });
 
-test('acceptance 4: an expired request turns to success on a late payment', async ({
+test('acceptance check 4: an expired request turns to success on a late payment', async ({
   page,
   provider,
   runSql,
@@ -58,7 +58,7 @@ test('acceptance 4: an expired request turns to success on a late payment', asyn
   await expect(page.getByTestId('wallet-balance')).toHaveText('₹250.00');
 });
 
-test('acceptance 5: a repeated UPI reference is credited once', async ({
+test('acceptance check 5: a repeated UPI reference is credited once', async ({
   page,
   owner,
   provider,
