@@ -1,7 +1,7 @@
 export interface SharedItem {
   message?: string;
-  fileName?: string;
-  dataUri?: string;
+  fileName: string;
+  dataUri: string;
 }
 
 /** What the app has asked of the device, for browser tests and the preview's panel. */

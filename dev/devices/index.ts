@@ -1,6 +1,9 @@
 import { version } from '../../package.json';
 import { parseApiUrl } from '../../src/services/device/apiUrl';
-import type { DeviceServices } from '../../src/services/device/types';
+import type {
+  DeviceServices,
+  TokenStore,
+} from '../../src/services/device/types';
 import { createRequestId } from '../../src/utils';
 import { captureView } from './captureView';
 import { Confetti } from './Confetti';
@@ -16,7 +19,15 @@ async function getDeviceId(): Promise<string> {
   return id;
 }
 
-/** Browser stand-ins for the phone's services. They record their calls in `window.deviceLog`. */
+function createTokenStore(key: string): TokenStore {
+  return {
+    loadToken: async () => localStorage.getItem(key),
+    saveToken: async (token) => localStorage.setItem(key, token),
+    clearToken: async () => localStorage.removeItem(key),
+  };
+}
+
+/** Browser fakes of the phone's services. They record their calls in `window.deviceLog`. */
 export function createBrowserServices(
   apiUrl: string | undefined
 ): DeviceServices {
@@ -31,12 +42,8 @@ export function createBrowserServices(
 
   return {
     apiUrl: parseApiUrl(apiUrl, true),
-    tokenStore: {
-      loadToken: async () => localStorage.getItem(storageKeys.token),
-      saveToken: async (token) =>
-        localStorage.setItem(storageKeys.token, token),
-      clearToken: async () => localStorage.removeItem(storageKeys.token),
-    },
+    tokenStore: createTokenStore(storageKeys.token),
+    signedOutTokenStore: createTokenStore(storageKeys.signedOutTokens),
     deviceInfo: {
       getId: getDeviceId,
       getName: () => 'Browser preview',

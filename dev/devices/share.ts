@@ -3,20 +3,17 @@ import type { DeviceServices } from '../../src/services/device/types';
 import { readDataUri } from '../../src/utils';
 import type { DeviceLog, SharedItem } from './deviceLog';
 
-/** Stands in for the share sheet: it records each item and saves a file as a download. */
+/** A fake share sheet: it records each item and saves its file as a download. */
 export function createShare(log: DeviceLog): DeviceServices['share'] {
   async function shareItem(item: SharedItem) {
     log.shares.push(item);
-    if (item.dataUri) {
-      Object.assign(document.createElement('a'), {
-        href: item.dataUri,
-        download: item.fileName,
-      }).click();
-    }
+    Object.assign(document.createElement('a'), {
+      href: item.dataUri,
+      download: item.fileName,
+    }).click();
   }
 
   return {
-    shareText: (message) => shareItem({ message }),
     shareImage: (image) =>
       shareItem({ ...image, fileName: `${image.fileName}.png` }),
     async shareRemoteFile({ file, fileName }) {
@@ -33,5 +30,7 @@ export function createShare(log: DeviceLog): DeviceServices['share'] {
         dataUri: await readDataUri(await response.blob()),
       });
     },
+    // The browser owns its downloads.
+    removeFiles: async () => {},
   };
 }

@@ -5,10 +5,11 @@ import { createQueries } from './cache/queries';
 import { createConnectivity } from './connectivity';
 import type { DeviceServices } from './device/types';
 import { createSession } from './session';
+import { createSessionRevoker } from './sessionRevoker';
 
 /** Wires the app's long-lived services to the device's. */
 export function createRuntime(services: DeviceServices) {
-  const session = createSession(services.tokenStore);
+  const session = createSession(services);
   const connectivity = createConnectivity(services.apiUrl);
   const api = createApiClient({
     baseUrl: services.apiUrl,
@@ -16,6 +17,10 @@ export function createRuntime(services: DeviceServices) {
     onSessionEnded: session.end,
     onUnreachable: connectivity.recheck,
   });
+  const sessionRevoker = createSessionRevoker(
+    api,
+    services.signedOutTokenStore
+  );
 
   function updateLanguage() {
     applyLanguage(
@@ -32,10 +37,12 @@ export function createRuntime(services: DeviceServices) {
   /** Returns the function that stops it. */
   function start() {
     const stopConnectivity = connectivity.start();
+    const stopSessionRevoker = sessionRevoker.start();
     const unsubscribe = usePreferencesStore.subscribe(updateLanguage);
     void restoreState();
     return () => {
       stopConnectivity();
+      stopSessionRevoker();
       unsubscribe();
     };
   }
@@ -45,6 +52,7 @@ export function createRuntime(services: DeviceServices) {
     api,
     queries: createQueries(api),
     session,
+    sessionRevoker,
     connectivity,
     start,
   };

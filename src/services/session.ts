@@ -2,8 +2,17 @@ import { useSessionStore } from '../stores';
 import type { ErrorCode } from '../types';
 import { removeStoredCache } from './cache/persistence';
 import type { DeviceServices } from './device/types';
+import { saveWithdrawalAttempt } from './withdrawalAttempt';
 
-export function createSession(tokenStore: DeviceServices['tokenStore']) {
+export function createSession({ tokenStore, share }: DeviceServices) {
+  function removeUserData() {
+    return Promise.all([
+      removeStoredCache(),
+      saveWithdrawalAttempt(null),
+      share.removeFiles(),
+    ]);
+  }
+
   async function restore() {
     // An unreadable keystore, as after a restore from backup, means signing in again.
     const token = await tokenStore.loadToken().catch(() => null);
@@ -12,15 +21,15 @@ export function createSession(tokenStore: DeviceServices['tokenStore']) {
 
   /** Signs in with a session token. The navigator then leaves the signed-out screens. */
   async function start(token: string) {
-    await removeStoredCache();
+    await removeUserData();
     await tokenStore.saveToken(token);
     useSessionStore.setState({ token, endReason: null });
   }
 
-  /** Forgets the token and the user's cached data. It does not call the server. */
+  /** Removes the token and the user's data from the phone. It does not call the server. */
   async function end(endReason: ErrorCode | null = null) {
     useSessionStore.setState({ token: null, endReason });
-    await Promise.all([tokenStore.clearToken(), removeStoredCache()]);
+    await Promise.all([tokenStore.clearToken(), removeUserData()]);
   }
 
   return { restore, start, end };

@@ -1,6 +1,6 @@
 import type { ErrorCode, FieldErrorCode, Schemas } from '../../types';
 
-/** The server's codes, and two for a request that got no answer from it. */
+/** The server's codes, and two for a request that received no response from it. */
 export type ApiErrorCode = ErrorCode | 'timeout' | 'network';
 
 type ApiErrorBody = Omit<Schemas['Error'], 'code'> & { code: ApiErrorCode };

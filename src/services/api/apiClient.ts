@@ -79,8 +79,10 @@ export function createApiClient({
     );
   }
 
-  async function send<Body>(config: AxiosRequestConfig): Promise<Body> {
-    const token = getToken();
+  async function send<Body>(
+    config: AxiosRequestConfig,
+    token = getToken()
+  ): Promise<Body> {
     let response: AxiosResponse<Body>;
     try {
       response = await http.request({
@@ -136,6 +138,12 @@ export function createApiClient({
     return readDataUri(blob);
   }
 
+  /** Ends the session of `token`. A 401 leaves the current session alone. */
+  function revokeSession(token: string) {
+    const headers = toAuthorizationHeaders(token);
+    return send<void>({ method: 'post', url: '/auth/logout', headers }, null);
+  }
+
   /** Describes a GET for share.shareRemoteFile, which streams it to a file. */
   function getRemoteFile<Path extends PathFor<'get'>>(
     path: Path,
@@ -154,6 +162,7 @@ export function createApiClient({
     delete: bindMethod('delete'),
     uploadAttachment,
     downloadAttachment,
+    revokeSession,
     getRemoteFile,
   };
 }

@@ -21,7 +21,7 @@ type ParameterOptions<Operation> = Operation extends {
   ? Omit<Parameters, 'header' | 'cookie'>
   : never;
 
-export type RequestOptions<
+type RequestOptions<
   M extends Method,
   Path extends keyof paths,
 > = ParameterOptions<paths[Path][M]> &

@@ -2,6 +2,13 @@ import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 import type { Day, Language } from '../../types';
 
+/** One value in the phone's secure storage. */
+export interface TokenStore {
+  loadToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
 export interface RemoteFile {
   url: string;
   headers: Record<string, string>;
@@ -32,11 +39,9 @@ export interface ConfettiProps {
 export interface DeviceServices {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
-  tokenStore: {
-    loadToken(): Promise<string | null>;
-    saveToken(token: string): Promise<void>;
-    clearToken(): Promise<void>;
-  };
+  tokenStore: TokenStore;
+  /** Holds the tokens of signed-out sessions that the server has yet to end. */
+  signedOutTokenStore: TokenStore;
   deviceInfo: {
     getId(): Promise<string>;
     getName(): string;
@@ -44,9 +49,8 @@ export interface DeviceServices {
     getLocale(): string;
     getAppVersion(): string;
   };
-  /** Each call resolves when the sheet closes, also when the user cancels. */
+  /** Sharing resolves when the sheet closes, also when the user cancels. */
   share: {
-    shareText(message: string): Promise<void>;
     /** `fileName` has no extension. */
     shareImage(image: {
       dataUri: string;
@@ -59,6 +63,8 @@ export interface DeviceServices {
       fileName: string;
       mimeType: string;
     }): Promise<void>;
+    /** Deletes the copies of shared statements and images. */
+    removeFiles(): Promise<void>;
   };
   /** Resolves with a PNG data URI, at the screen's pixel density. */
   captureView(view: RefObject<View | null>): Promise<string>;

@@ -1,12 +1,14 @@
-import { useApi, useSession } from '../../../hooks';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useSessionStore } from '../../../stores';
 
-/** Returns a function that signs out at once, whether or not the server can be reached. */
+/** Returns a function that signs out at once. The server is told as soon as it can be reached. */
 export function useSignOut() {
-  const api = useApi();
-  const session = useSession();
-  return () => {
-    // If this fails, the server's session expires unused: the phone held its only token.
-    api.post('/auth/logout').catch(() => undefined);
-    return session.end();
+  const { session, sessionRevoker } = useRuntime();
+  return async () => {
+    const { token } = useSessionStore.getState();
+    if (token) {
+      await sessionRevoker.addPendingToken(token);
+    }
+    await session.end().finally(sessionRevoker.revokePendingTokens);
   };
 }

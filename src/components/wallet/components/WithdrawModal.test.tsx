@@ -1,5 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
+  loadWithdrawalAttempt,
+  saveWithdrawalAttempt,
+} from '../../../services/withdrawalAttempt';
+import {
   buildBankAccount,
   buildPage,
   buildWallet,
@@ -159,6 +163,37 @@ test("returns to the typed amount with the server's refusal", async () => {
     await screen.findByText('This is more than your available balance.')
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('300');
+});
+
+test('stores the attempt, without the PIN, before it sends the request', async () => {
+  const server = await openDialog();
+  let storedAttempt: unknown;
+  server.on('post', '/withdrawals', async () => {
+    storedAttempt = await loadWithdrawalAttempt();
+    return withdrawal;
+  });
+
+  await withdraw('300');
+
+  await screen.findByTestId('status-card');
+  expect(storedAttempt).toEqual({
+    requestId: listSent(server, 'requestId')[0],
+    amountPaise: 30_000,
+    bankAccountId: 'bank-account-1',
+  });
+});
+
+test('retries an attempt stored before a restart with its requestId', async () => {
+  const { requestId, amountPaise, bankAccountId } = withdrawal;
+  await saveWithdrawalAttempt({ requestId, amountPaise, bankAccountId });
+  const server = await openDialog();
+
+  await pressButton('Try again');
+  await pressKeys('4821');
+
+  await waitFor(() =>
+    expect(listSent(server, 'requestId')).toEqual([requestId])
+  );
 });
 
 describe('after a timeout', () => {

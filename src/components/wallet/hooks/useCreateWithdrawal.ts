@@ -1,21 +1,18 @@
-import {
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../../hooks';
 import { ApiError, hasErrorCode, queryKeys } from '../../../services';
-import type { Schemas } from '../../../types';
+import {
+  loadWithdrawalAttempt,
+  saveWithdrawalAttempt,
+} from '../../../services/withdrawalAttempt';
+import type { WithdrawalAttempt } from '../../../services/withdrawalAttempt';
 import { createRequestId } from '../../../utils';
 import { useWithdrawals } from './useWithdrawals';
 
-type Attempt = Omit<Schemas['CreateWithdrawalRequest'], 'pin'>;
+export type WithdrawalDraft = Omit<WithdrawalAttempt, 'requestId'>;
 
-export type WithdrawalDraft = Omit<Attempt, 'requestId'>;
-
-// In the query cache, it is shared by every screen, outlives a restart and ends with the session.
-const UNCONFIRMED_ATTEMPT_KEY = ['unconfirmedWithdrawal'];
+// Shares the stored attempt between the Withdraw buttons of Home and Wallet.
+const ATTEMPT_QUERY_KEY = ['withdrawalAttempt'];
 
 /**
  * Requests a withdrawal. Until the server has said what became of an attempt,
@@ -25,13 +22,17 @@ const UNCONFIRMED_ATTEMPT_KEY = ['unconfirmedWithdrawal'];
 export function useCreateWithdrawal() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { data: unconfirmedAttempt } = useQuery<Attempt | null>({
-    queryKey: UNCONFIRMED_ATTEMPT_KEY,
-    queryFn: skipToken,
+  const { data: unconfirmedAttempt } = useQuery({
+    queryKey: ATTEMPT_QUERY_KEY,
+    queryFn: loadWithdrawalAttempt,
+    networkMode: 'always',
+    staleTime: 'static',
+    meta: { isMemoryOnly: true },
   });
 
-  function storeAttempt(attempt: Attempt | null) {
-    queryClient.setQueryData(UNCONFIRMED_ATTEMPT_KEY, attempt);
+  async function storeAttempt(attempt: WithdrawalAttempt | null) {
+    await saveWithdrawalAttempt(attempt);
+    queryClient.setQueryData(ATTEMPT_QUERY_KEY, attempt);
   }
 
   const mutation = useMutation({
@@ -40,26 +41,25 @@ export function useCreateWithdrawal() {
       amountPaise,
       bankAccountId,
     }: WithdrawalDraft & { pin: string }) => {
-      const earlierAttempt =
-        queryClient.getQueryData<Attempt | null>(UNCONFIRMED_ATTEMPT_KEY) ??
-        null;
+      const earlierAttempt = await loadWithdrawalAttempt();
       const requestId = earlierAttempt?.requestId ?? createRequestId();
       const attempt = { requestId, amountPaise, bankAccountId };
-      // Stored first, in case the app is closed before the response.
-      storeAttempt(attempt);
+      // Stored first, in case the app is killed before the response.
+      await storeAttempt(attempt);
       try {
         const withdrawal = await api.post('/withdrawals', {
           body: { ...attempt, pin },
         });
-        storeAttempt(null);
+        // The withdrawal exists even if this write fails. A leftover attempt shows as applied.
+        await storeAttempt(null).catch(() => undefined);
         return withdrawal;
       } catch (error) {
         if (hasErrorCode(error, 'request_conflict')) {
           // The earlier attempt was applied.
-          storeAttempt(null);
+          await storeAttempt(null);
         } else if (error instanceof ApiError && !error.isTransient) {
           // A refusal, such as a wrong PIN, says nothing about the earlier attempt.
-          storeAttempt(earlierAttempt);
+          await storeAttempt(earlierAttempt);
         }
         throw error;
       }

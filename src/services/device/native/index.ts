@@ -7,18 +7,19 @@ import {
 import Config from 'react-native-config';
 import DeviceInfo from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
-import { captureRef } from 'react-native-view-shot';
 import { parseApiUrl } from '../apiUrl';
 import type { DeviceServices } from '../types';
+import { captureView } from './captureView';
 import { Confetti } from './Confetti';
 import { DatePickerModal } from './DatePickerModal';
 import { pickImage } from './pickImage';
 import { share } from './share';
-import { tokenStore } from './tokenStore';
+import { createTokenStore } from './tokenStore';
 
 export const nativeServices: DeviceServices = {
   apiUrl: parseApiUrl(Config.API_URL, __DEV__),
-  tokenStore,
+  tokenStore: createTokenStore('com.bohni.merchant.session'),
+  signedOutTokenStore: createTokenStore('com.bohni.merchant.signed-out'),
   deviceInfo: {
     // On iOS, getUniqueId returns a copy that a restored backup carries to another phone.
     getId: () => DeviceInfo.syncUniqueId(),
@@ -27,8 +28,7 @@ export const nativeServices: DeviceServices = {
     getAppVersion: () => DeviceInfo.getVersion(),
   },
   share,
-  captureView: (view) =>
-    captureRef(view, { format: 'png', result: 'data-uri' }),
+  captureView,
   clipboard: { copyText: (text) => Clipboard.setString(text) },
   speech: {
     async speak(text, language) {

@@ -1,14 +1,17 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import type { ShareOptions } from 'react-native-share';
 import { ApiError, createResponseError } from '../../api/ApiError';
 import type { DeviceServices, RemoteFile } from '../types';
 
-async function openSheet(options: ShareOptions) {
+// A receiving app reads its file after the sheet has closed, so files stay until the session ends.
+const SHARE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared`;
+
+async function shareFile(path: string, type: string, message?: string) {
   await Share.open({
-    ...options,
+    url: `file://${path}`,
+    type,
+    message,
     failOnCancel: false,
-    useInternalStorage: true,
   });
 }
 
@@ -28,12 +31,20 @@ async function downloadFile({ url, headers }: RemoteFile, path: string) {
 }
 
 export const share: DeviceServices['share'] = {
-  shareText: (message) => openSheet({ message }),
-  shareImage: ({ dataUri, fileName, message }) =>
-    openSheet({ url: dataUri, type: 'image/png', filename: fileName, message }),
+  async shareImage({ dataUri, fileName, message }) {
+    const path = `${SHARE_DIRECTORY}/${fileName}.png`;
+    const base64 = dataUri.slice(dataUri.indexOf(',') + 1);
+    await BlobUtil.fs.writeFile(path, base64, 'base64');
+    await shareFile(path, 'image/png', message);
+  },
   async shareRemoteFile({ file, fileName, mimeType }) {
-    const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+    const path = `${SHARE_DIRECTORY}/${fileName}`;
     await downloadFile(file, path);
-    await openSheet({ url: `file://${path}`, type: mimeType });
+    await shareFile(path, mimeType);
+  },
+  async removeFiles() {
+    if (await BlobUtil.fs.exists(SHARE_DIRECTORY)) {
+      await BlobUtil.fs.unlink(SHARE_DIRECTORY);
+    }
   },
 };
