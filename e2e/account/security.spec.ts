@@ -83,13 +83,21 @@ test('signing out ends the session on the server', async ({
   await expect(account.getText("You've been signed out")).toHaveCount(0);
 });
 
-test('signs out while offline', async ({ page, context, account, owner }) => {
+test('signing out offline ends the server session on the next launch', async ({
+  page,
+  context,
+  account,
+  owner,
+}) => {
   await account.openMore(owner);
   await context.setOffline(true);
-
   await account.signOut();
-
+  const appUrl = page.url();
+  await page.goto('about:blank');
   await context.setOffline(false);
-  await page.reload();
+
+  await page.goto(appUrl);
+
   await account.expectSignedOut();
+  await expect.poll(() => getSessionStatus(owner)).toBe(401);
 });
