@@ -100,7 +100,8 @@ func newBusinessPayoutCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			payout, err := withdrawal.NewService(withdrawal.Options{DB: operator.DB, Clock: operator.Clock}).CreateFinalPayout(ctx, id)
+			withdrawals := &withdrawal.Service{DB: operator.DB, Clock: operator.Clock}
+			payout, err := withdrawals.CreateFinalPayout(ctx, id)
 			if err != nil {
 				return err
 			}

@@ -131,7 +131,7 @@ func (d *reviewDecision) settleWithdrawal(ctx context.Context, operator *app.Ope
 	if d.businessID != "" || d.upiRef != "" || d.amountPaise != 0 {
 		return errors.New("--business, --upi-ref and --amount-paise do not apply to a withdrawal update")
 	}
-	withdrawals := withdrawal.NewService(withdrawal.Options{DB: operator.DB, Clock: operator.Clock, Publisher: operator.Publisher})
+	withdrawals := &withdrawal.Service{DB: operator.DB, Clock: operator.Clock, Publisher: operator.Publisher}
 	return withdrawals.SettleReview(ctx, item, d.status, d.reason)
 }
 

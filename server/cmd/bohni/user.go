@@ -57,7 +57,7 @@ func resetCredentials(cmd *cobra.Command, reset backoffice.CredentialReset) erro
 	}
 	defer instance.Close()
 
-	user, err := instance.Services.CredentialResetter.Reset(cmd.Context(), reset)
+	user, err := instance.CredentialResetter.ResetCredentials(cmd.Context(), reset)
 	if err != nil {
 		return err
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
+	"bohni/server/internal/live"
 	"bohni/server/internal/testutil"
 )
 
@@ -23,7 +24,7 @@ func TestResetCredentialsEndsEveryPreviousAccess(t *testing.T) {
 	requireCommand(t, "user", "reset-credentials", owner.Username)
 
 	owner.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, socket.WaitForClose())
 	env.LogIn(owner.Username, testutil.Password, owner.DeviceID).RequireError(http.StatusUnauthorized, api.ErrorCodeWrongCredentials)
 }
 

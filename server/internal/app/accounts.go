@@ -4,7 +4,6 @@ import (
 	"bohni/server/internal/auth"
 	"bohni/server/internal/backoffice"
 	"bohni/server/internal/deletion"
-	"bohni/server/internal/httpapi"
 	"bohni/server/internal/notice"
 	"bohni/server/internal/otp"
 	"bohni/server/internal/profile"
@@ -14,17 +13,17 @@ import (
 )
 
 // wireAccounts builds the services and jobs of sign-in, profile, staff and deletion.
-func (a *App) wireAccounts() error {
+func (a *App) wireAccounts() {
 	settings := a.options.Settings
 	triggerVPASubmission := a.Jobs.NewTrigger(vpa.SubmitJobName)
 	otps := otp.NewService(a.DB, a.Clock, a.sender, settings.EncryptionKey)
-	notices := notice.NewService(notice.Options{
+	a.Notices = &notice.Service{
 		DB:              a.DB,
 		Clock:           a.Clock,
 		Sender:          a.sender,
 		SupportContact:  settings.SupportContact,
 		TriggerDelivery: a.Jobs.NewTrigger(notice.DeliveryJobName),
-	})
+	}
 	authService := auth.NewService(auth.Options{
 		DB:               a.DB,
 		Clock:            a.Clock,
@@ -34,37 +33,33 @@ func (a *App) wireAccounts() error {
 		PasswordHashCost: a.options.BcryptCost,
 		CloseSockets:     a.Publisher.CloseSessions,
 	})
-	a.Services.AccountServices = httpapi.AccountServices{
-		Auth:               authService,
-		CredentialResetter: backoffice.NewCredentialResetter(authService, otps, notices),
-		Deletion: deletion.NewService(deletion.Options{
-			DB:             a.DB,
-			Clock:          a.Clock,
-			Auth:           authService,
-			Notices:        notices,
-			RetentionYears: settings.RetentionYears,
-		}),
-		Notices: notices,
-		Profile: profile.NewService(profile.Options{
-			DB:                   a.DB,
-			Clock:                a.Clock,
-			Auth:                 authService,
-			OTPs:                 otps,
-			Notices:              notices,
-			Publisher:            a.Publisher,
-			PublicURL:            string(a.PublicURL),
-			TriggerVPASubmission: triggerVPASubmission,
-		}),
-		Registration: registration.NewService(registration.Options{
-			DB:                   a.DB,
-			Clock:                a.Clock,
-			Auth:                 authService,
-			TriggerVPASubmission: triggerVPASubmission,
-		}),
-		Staff: staff.NewService(a.DB, a.Clock, authService, otps),
+	a.Services.Auth = authService
+	a.CredentialResetter = backoffice.NewCredentialResetter(authService, otps, a.Notices)
+	a.Deletion = &deletion.Service{
+		DB:             a.DB,
+		Clock:          a.Clock,
+		Auth:           authService,
+		Notices:        a.Notices,
+		RetentionYears: settings.RetentionYears,
 	}
+	a.Services.Profile = &profile.Service{
+		DB:                   a.DB,
+		Clock:                a.Clock,
+		Auth:                 authService,
+		OTPs:                 otps,
+		Notices:              a.Notices,
+		Publisher:            a.Publisher,
+		PublicURL:            string(a.PublicURL),
+		TriggerVPASubmission: triggerVPASubmission,
+	}
+	a.Services.Registration = &registration.Service{
+		DB:                   a.DB,
+		Clock:                a.Clock,
+		Auth:                 authService,
+		TriggerVPASubmission: triggerVPASubmission,
+	}
+	a.Services.Staff = staff.NewService(a.DB, a.Clock, authService, otps)
 	a.Jobs.Register(auth.CleanupJobName, auth.CleanupJobInterval, authService.DeleteExpired)
-	a.Jobs.Register(notice.DeliveryJobName, notice.DeliveryJobInterval, notices.DeliverPending)
-	a.Jobs.Register(deletion.PurgeJobName, deletion.PurgeJobInterval, a.Services.Deletion.PurgeExpired)
-	return nil
+	a.Jobs.Register(notice.DeliveryJobName, notice.DeliveryJobInterval, a.Notices.DeliverPending)
+	a.Jobs.Register(deletion.PurgeJobName, deletion.PurgeJobInterval, a.Deletion.PurgeExpired)
 }

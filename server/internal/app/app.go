@@ -7,20 +7,22 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
-	"slices"
 	"sync"
 	"time"
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
 	"bohni/server/internal/auth"
+	"bohni/server/internal/backoffice"
 	"bohni/server/internal/clock"
 	"bohni/server/internal/config"
+	"bohni/server/internal/deletion"
 	"bohni/server/internal/httpapi"
 	"bohni/server/internal/jobs"
 	"bohni/server/internal/live"
 	"bohni/server/internal/mail"
 	"bohni/server/internal/metrics"
+	"bohni/server/internal/notice"
 	"bohni/server/internal/provider"
 	"bohni/server/internal/ratelimit"
 )
@@ -43,17 +45,18 @@ type App struct {
 	*Operator
 
 	Handler http.Handler
-	// Services holds the domain services.
-	Services *httpapi.Server
-	Jobs     *jobs.Runner
-	Metrics  *metrics.Metrics
+	// Services holds the domain services of the API.
+	Services           *httpapi.Server
+	Deletion           *deletion.Service
+	Notices            *notice.Service
+	CredentialResetter *backoffice.CredentialResetter
+	Jobs               *jobs.Runner
+	Metrics            *metrics.Metrics
 
 	options     Options
 	sender      *mail.Sender
 	provider    *provider.Client
 	authLimiter *ratelimit.Limiter
-	// closers run in reverse order when the instance closes.
-	closers []func() error
 }
 
 // New connects to PostgreSQL and wires an instance. The caller must call Close.
@@ -89,11 +92,12 @@ func (a *App) RunLive(ctx context.Context) {
 
 // Close stops the services and closes the connections.
 func (a *App) Close() error {
-	var failures error
-	for _, closeService := range slices.Backward(a.closers) {
-		failures = errors.Join(failures, closeService())
+	var err error
+	// It is nil if wiring failed.
+	if a.Services.Confirmations != nil {
+		err = a.Services.Confirmations.Close()
 	}
-	return errors.Join(failures, a.Operator.Close())
+	return errors.Join(err, a.Operator.Close())
 }
 
 func (a *App) wire() error {
@@ -107,7 +111,8 @@ func (a *App) wire() error {
 	if a.sender, err = mail.NewSender(settings.Mail); err != nil {
 		return err
 	}
-	for _, wireServices := range []func() error{a.wireAccounts, a.wirePayments, a.wireMoney, a.wireSupport} {
+	a.wireAccounts()
+	for _, wireServices := range []func() error{a.wirePayments, a.wireMoney, a.wireSupport} {
 		if err := wireServices(); err != nil {
 			return err
 		}

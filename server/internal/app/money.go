@@ -16,20 +16,20 @@ func (a *App) wireMoney() error {
 	if err != nil {
 		return err
 	}
-	bankAccounts := bankaccount.NewService(bankaccount.Options{
+	bankAccounts := &bankaccount.Service{
 		DB:               a.DB,
 		Clock:            a.Clock,
 		Cipher:           cipher,
 		Auth:             a.Services.Auth,
-		Notices:          a.Services.Notices,
+		Notices:          a.Notices,
 		Provider:         a.provider,
 		Publisher:        a.Publisher,
 		TriggerSubmitJob: a.Jobs.NewTrigger(bankaccount.SubmitJobName),
-	})
+	}
 	a.Services.BankAccounts = bankAccounts
 	a.Jobs.Register(bankaccount.SubmitJobName, bankaccount.SubmitJobInterval, bankAccounts.SubmitAccounts)
 
-	withdrawals := withdrawal.NewService(withdrawal.Options{
+	withdrawals := &withdrawal.Service{
 		DB:             a.DB,
 		Clock:          a.Clock,
 		Publisher:      a.Publisher,
@@ -37,7 +37,7 @@ func (a *App) wireMoney() error {
 		Auth:           a.Services.Auth,
 		Provider:       a.provider,
 		TriggerSendJob: a.Jobs.NewTrigger(withdrawal.SendJobName),
-	})
+	}
 	a.Services.Withdrawals = withdrawals
 	a.Jobs.Register(withdrawal.SendJobName, withdrawal.SendJobInterval, withdrawals.SendPayouts)
 	a.Jobs.Register(withdrawal.PollJobName, withdrawal.PollJobInterval, withdrawals.PollPayouts)

@@ -11,7 +11,7 @@ func (a *App) mountPages(router gin.IRouter) {
 	pages := &web.Pages{
 		Collections:    a.Services.Collections,
 		History:        a.Services.History,
-		Deletion:       a.Services.Deletion,
+		Deletion:       a.Deletion,
 		AuthLimiter:    a.authLimiter,
 		SupportContact: a.options.Settings.SupportContact,
 		RetentionYears: a.options.Settings.RetentionYears,

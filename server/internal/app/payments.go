@@ -25,18 +25,17 @@ func (a *App) wirePayments() error {
 	if err != nil {
 		return err
 	}
-	a.closers = append(a.closers, confirmations.Close)
 
 	a.Services.Confirmations = confirmations
 	a.Services.Ledger = ledger.NewService(a.DB, a.Clock)
 	a.Services.Collections = collection.NewService(a.DB, a.Clock, a.Publisher, a.PublicURL)
 	a.Services.VPAs = &vpa.Service{
-		DB:          a.DB,
-		Clock:       a.Clock,
-		Provider:    a.provider,
-		Publisher:   a.Publisher,
-		PublicURL:   a.PublicURL,
-		StartCredit: a.Jobs.NewTrigger(confirmation.CreditJobName),
+		DB:               a.DB,
+		Clock:            a.Clock,
+		Provider:         a.provider,
+		Publisher:        a.Publisher,
+		PublicURL:        a.PublicURL,
+		TriggerCreditJob: a.Jobs.NewTrigger(confirmation.CreditJobName),
 	}
 
 	a.Jobs.Register(collection.ExpiryJobName, collection.ExpiryJobInterval, a.Services.Collections.ExpireRequests)

@@ -41,8 +41,8 @@ type unknownUsername struct {
 // dropExpired returns the attempts that still count at now.
 func (a LoginAttempts) dropExpired(now time.Time) LoginAttempts {
 	isLockOver := a.LockedUntil != nil && !now.Before(*a.LockedUntil)
-	isForgotten := a.LastFailedLoginAt != nil && now.Sub(*a.LastFailedLoginAt) >= FailedLoginLifetime
-	if isLockOver || isForgotten {
+	isCountExpired := a.LastFailedLoginAt != nil && now.Sub(*a.LastFailedLoginAt) >= FailedLoginLifetime
+	if isLockOver || isCountExpired {
 		return LoginAttempts{}
 	}
 	return a

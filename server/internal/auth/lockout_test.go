@@ -14,7 +14,7 @@ import (
 )
 
 func TestWrongPasswordsCountDown(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	for _, expected := range []int{4, 3, 2, 1} {
 		actual := failLogins(env, owner.Username, 1).RequireError(http.StatusUnauthorized, api.ErrorCodeWrongCredentials)
@@ -23,7 +23,7 @@ func TestWrongPasswordsCountDown(t *testing.T) {
 }
 
 func TestFifthWrongPasswordLocksForFifteenMinutes(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := failLogins(env, owner.Username, 5).RequireError(http.StatusLocked, api.ErrorCodeAccountLocked)
 
@@ -31,7 +31,7 @@ func TestFifthWrongPasswordLocksForFifteenMinutes(t *testing.T) {
 }
 
 func TestCorrectPasswordIsRefusedUntilTheLockEnds(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 5)
 
 	env.Clock.Advance(15*time.Minute - time.Second)
@@ -41,7 +41,7 @@ func TestCorrectPasswordIsRefusedUntilTheLockEnds(t *testing.T) {
 }
 
 func TestCountdownRestartsAfterALock(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 5)
 	env.ExecuteSQL("UPDATE users SET locked_until = locked_until - interval '15 minutes'")
 
@@ -51,7 +51,7 @@ func TestCountdownRestartsAfterALock(t *testing.T) {
 }
 
 func TestCorrectPasswordRestartsTheCountdown(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 4)
 	env.StartSignIn(owner, owner.DeviceID)
 
@@ -61,7 +61,7 @@ func TestCorrectPasswordRestartsTheCountdown(t *testing.T) {
 }
 
 func TestLockLeavesOpenSessionsWorking(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 5)
 
 	actual := owner.GetMe().User
@@ -71,7 +71,7 @@ func TestLockLeavesOpenSessionsWorking(t *testing.T) {
 }
 
 func TestUnknownUsernameIsAnsweredLikeAWrongPassword(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	delays := []time.Duration{0, 0, 0, 0, 0, time.Minute, auth.LockDuration, 0, auth.FailedLoginLifetime, 0}
 
 	for index, delay := range delays {
@@ -88,7 +88,7 @@ func TestUnknownUsernameIsAnsweredLikeAWrongPassword(t *testing.T) {
 }
 
 func TestParallelPasswordGuessesGetFiveTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := map[api.ErrorCode]int{api.ErrorCodeWrongCredentials: 4, api.ErrorCodeAccountLocked: 46}
 
 	for _, username := range []string{owner.Username, "nobody"} {
@@ -98,7 +98,7 @@ func TestParallelPasswordGuessesGetFiveTries(t *testing.T) {
 }
 
 func TestParallelCorrectPasswordsDoNotLock(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := env.CountOutcomes(10, func() *testutil.Response { return env.LogIn(owner.Username, testutil.Password, owner.DeviceID) })
 

@@ -22,7 +22,7 @@ func useResends(env *testutil.Env, step api.SignInStep) {
 }
 
 func TestOTPIsTheOnlyLongNumberInItsMessage(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.StartSignIn(owner, newDevice)
 
 	actual := env.Mail.GetMessages(owner.Mobile)[0].Body
@@ -31,7 +31,7 @@ func TestOTPIsTheOnlyLongNumberInItsMessage(t *testing.T) {
 }
 
 func TestOTPIsValidJustUnderFiveMinutes(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 
 	env.Clock.Advance(5*time.Minute - time.Second)
@@ -40,7 +40,7 @@ func TestOTPIsValidJustUnderFiveMinutes(t *testing.T) {
 }
 
 func TestOTPExpiresAfterFiveMinutes(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 
 	env.Clock.Advance(5 * time.Minute)
@@ -49,7 +49,7 @@ func TestOTPExpiresAfterFiveMinutes(t *testing.T) {
 }
 
 func TestWrongOTPsCountDown(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 
 	for _, expected := range []int{2, 1} {
@@ -59,7 +59,7 @@ func TestWrongOTPsCountDown(t *testing.T) {
 }
 
 func TestParallelOTPGuessesGetThreeTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	wrongCode := env.GetWrongCode(owner.Mobile)
 
@@ -70,7 +70,7 @@ func TestParallelOTPGuessesGetThreeTries(t *testing.T) {
 }
 
 func TestOTPWorksOnce(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	firstStep, secondStep := env.StartSignIn(owner, newDevice), env.StartSignIn(owner, "other-device")
 	code := env.Mail.GetLastCode(owner.Mobile)
 	verifyOTP(env, firstStep, code).RequireStatus(http.StatusOK)
@@ -79,7 +79,7 @@ func TestOTPWorksOnce(t *testing.T) {
 }
 
 func TestResendIsRefusedWithinThirtySeconds(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	env.Clock.Advance(29 * time.Second)
 
@@ -89,7 +89,7 @@ func TestResendIsRefusedWithinThirtySeconds(t *testing.T) {
 }
 
 func TestResentOTPReplacesThePreviousOne(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	previousCode := env.Mail.GetLastCode(owner.Mobile)
 	env.Clock.Advance(otp.ResendDelay)
@@ -101,7 +101,7 @@ func TestResentOTPReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestFourthResendInAnHourIsRefused(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	useResends(env, step)
 	env.Clock.Advance(otp.ResendDelay)
@@ -112,7 +112,7 @@ func TestFourthResendInAnHourIsRefused(t *testing.T) {
 }
 
 func TestParallelResendsSendOneMessage(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	env.Clock.Advance(otp.ResendDelay)
 
@@ -123,7 +123,7 @@ func TestParallelResendsSendOneMessage(t *testing.T) {
 }
 
 func TestSigningInAgainContinuesWithTheLiveCode(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	useResends(env, env.StartSignIn(owner, newDevice))
 	env.Clock.Advance(time.Minute)
 
@@ -135,7 +135,7 @@ func TestSigningInAgainContinuesWithTheLiveCode(t *testing.T) {
 }
 
 func TestSigningInAgainKeepsTheAttemptCount(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	verifyOTP(env, env.StartSignIn(owner, newDevice), env.GetWrongCode(owner.Mobile))
 
 	response := verifyOTP(env, env.StartSignIn(owner, newDevice), env.GetWrongCode(owner.Mobile))
@@ -144,7 +144,7 @@ func TestSigningInAgainKeepsTheAttemptCount(t *testing.T) {
 }
 
 func TestQuotaOutlastsTheCodesForAnHour(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	useResends(env, env.StartSignIn(owner, newDevice))
 
 	env.Clock.Advance(58 * time.Minute)
@@ -155,14 +155,14 @@ func TestQuotaOutlastsTheCodesForAnHour(t *testing.T) {
 }
 
 func TestRecoveryDoesNotUseTheSignInQuota(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	useResends(env, startRecovery(env, owner.Username))
 
 	assert.Equal(t, 3, env.StartSignIn(owner, newDevice).OTPDelivery.ResendsLeft)
 }
 
 func TestFailedDeliveryUsesNoQuota(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Mail.SetFailing(true)
 	env.LogIn(owner.Username, testutil.Password, newDevice).RequireError(http.StatusServiceUnavailable, api.ErrorCodeOTPDeliveryFailed)
 	env.Mail.SetFailing(false)
@@ -174,7 +174,7 @@ func TestFailedDeliveryUsesNoQuota(t *testing.T) {
 }
 
 func TestFailedResendKeepsThePreviousCode(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	env.Clock.Advance(otp.ResendDelay)
 	env.Mail.SetFailing(true)
@@ -185,7 +185,7 @@ func TestFailedResendKeepsThePreviousCode(t *testing.T) {
 }
 
 func TestCodeAwaitingDeliveryCannotBeUsed(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, newDevice)
 	env.ExecuteSQL("UPDATE otps SET delivered = false")
 

@@ -33,8 +33,8 @@ type passwordHasher struct {
 	// admitted counts the running and waiting calls; running, only the former.
 	admitted chan struct{}
 	running  chan struct{}
-	// getDecoyHash makes an unknown username cost as much time as a known one.
-	getDecoyHash func() ([]byte, error)
+	// getDummyHash makes an unknown username cost as much time as a known one.
+	getDummyHash func() ([]byte, error)
 }
 
 func newPasswordHasher(cost int) *passwordHasher {
@@ -43,7 +43,7 @@ func newPasswordHasher(cost int) *passwordHasher {
 		cost:     cost,
 		admitted: make(chan struct{}, workerCount*queueLengthPerWorker),
 		running:  make(chan struct{}, workerCount),
-		getDecoyHash: sync.OnceValues(func() ([]byte, error) {
+		getDummyHash: sync.OnceValues(func() ([]byte, error) {
 			return bcrypt.GenerateFromPassword([]byte(rand.Text()), cost)
 		}),
 	}
@@ -69,11 +69,11 @@ func (h *passwordHasher) comparePassword(ctx context.Context, hash *string, pass
 	err = h.runBounded(ctx, func() error {
 		// bcrypt would ignore the bytes past its limit and report a match.
 		if hash == nil || len(password) > input.MaxPasswordBytes {
-			decoyHash, err := h.getDecoyHash()
+			dummyHash, err := h.getDummyHash()
 			if err != nil {
 				return err
 			}
-			return bcrypt.CompareHashAndPassword(decoyHash, nil)
+			return bcrypt.CompareHashAndPassword(dummyHash, nil)
 		}
 		if err := bcrypt.CompareHashAndPassword([]byte(*hash), []byte(password)); err != nil {
 			return err

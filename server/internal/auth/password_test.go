@@ -7,11 +7,12 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"bohni/server/api"
+	"bohni/server/internal/live"
 	"bohni/server/internal/testutil"
 )
 
 func TestChangedPasswordReplacesThePreviousOne(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	changePassword(owner, testutil.Password).RequireStatus(http.StatusNoContent)
 
@@ -20,7 +21,7 @@ func TestChangedPasswordReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	otherSession := env.SignInWithOTP(owner, newDevice)
 	otherSocket := otherSession.OpenSocket()
 
@@ -28,11 +29,11 @@ func TestPasswordChangeEndsOnlyTheOtherSessions(t *testing.T) {
 
 	owner.Get("/me").RequireStatus(http.StatusOK)
 	otherSession.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, otherSocket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, otherSocket.WaitForClose())
 }
 
 func TestPasswordChangeVoidsAnUnfinishedSignIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	changePassword(owner, testutil.Password).RequireStatus(http.StatusNoContent)
@@ -41,13 +42,13 @@ func TestPasswordChangeVoidsAnUnfinishedSignIn(t *testing.T) {
 }
 
 func TestNewPasswordMustDiffer(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	changePassword(owner, newPassword).RequireFieldError("newPassword", api.FieldErrorCodeUnchanged)
 }
 
 func TestGuessesAtSignInDoNotUseASessionsAttempts(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 5)
 
 	actual := changePassword(owner, wrongPassword).RequireFieldError("currentPassword", api.FieldErrorCodeWrongPassword)
@@ -56,7 +57,7 @@ func TestGuessesAtSignInDoNotUseASessionsAttempts(t *testing.T) {
 }
 
 func TestFifthWrongCurrentPasswordEndsTheSessionAndForcesTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	repeatRequest(5, func() *testutil.Response { return changePassword(owner, wrongPassword) }).
 		RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthenticated)
@@ -66,7 +67,7 @@ func TestFifthWrongCurrentPasswordEndsTheSessionAndForcesTheOTP(t *testing.T) {
 }
 
 func TestParallelPasswordGuessesInASessionGetFiveTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return changePassword(owner, wrongPassword) })
 

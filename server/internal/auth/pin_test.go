@@ -8,6 +8,7 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/auth"
+	"bohni/server/internal/live"
 	"bohni/server/internal/testutil"
 )
 
@@ -19,7 +20,7 @@ func exhaustPINAttempts(env *testutil.Env, user *testutil.User) api.SignInStep {
 }
 
 func TestFirstPINCanBeSetOnce(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Post("/me/pin", api.SetPINRequest{PIN: newPIN}).RequireError(http.StatusConflict, api.ErrorCodePINAlreadySet)
 }
@@ -32,7 +33,7 @@ func TestFirstPINMustNotRepeatOneDigit(t *testing.T) {
 }
 
 func TestChangedPINReplacesThePreviousOne(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	changePIN(owner, testutil.PIN).RequireStatus(http.StatusNoContent)
 
@@ -42,13 +43,13 @@ func TestChangedPINReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestNewPINMustDiffer(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	changePIN(owner, newPIN).RequireFieldError("newPin", api.FieldErrorCodeUnchanged)
 }
 
 func TestWrongPINsShareOneCounter(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	verifyPIN(env, env.StartSignIn(owner, owner.DeviceID), wrongPIN)
 	owner.Post("/business/vpa", api.ChangeVPARequest{VPA: "other@okbank", PIN: wrongPIN})
 
@@ -58,7 +59,7 @@ func TestWrongPINsShareOneCounter(t *testing.T) {
 }
 
 func TestMalformedPINUsesNoAttempt(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	changePIN(owner, "12").RequireFieldError("currentPin", api.FieldErrorCodePINFormat)
 
 	actual := changePIN(owner, wrongPIN).RequireFieldError("currentPin", api.FieldErrorCodeWrongPIN)
@@ -67,7 +68,7 @@ func TestMalformedPINUsesNoAttempt(t *testing.T) {
 }
 
 func TestCorrectPINRestartsTheCountdown(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	repeatRequest(4, func() *testutil.Response { return changePIN(owner, wrongPIN) })
 	verifyPIN(env, env.StartSignIn(owner, owner.DeviceID), testutil.PIN).RequireStatus(http.StatusOK)
 
@@ -77,7 +78,7 @@ func TestCorrectPINRestartsTheCountdown(t *testing.T) {
 }
 
 func TestFiveWrongPINsForceTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := exhaustPINAttempts(env, owner)
 
 	verifyPIN(env, step, testutil.PIN).RequireError(http.StatusUnauthorized, api.ErrorCodePINAttemptsExhausted)
@@ -85,7 +86,7 @@ func TestFiveWrongPINsForceTheOTP(t *testing.T) {
 }
 
 func TestOTPSignInRestoresThePIN(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := exhaustPINAttempts(env, owner)
 	resendOTP(env, step).RequireStatus(http.StatusOK)
 
@@ -95,18 +96,18 @@ func TestOTPSignInRestoresThePIN(t *testing.T) {
 }
 
 func TestFifthWrongPINEndsTheSession(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	socket := owner.OpenSocket()
 
 	repeatRequest(5, func() *testutil.Response { return changePIN(owner, wrongPIN) }).
 		RequireError(http.StatusUnauthorized, api.ErrorCodePINAttemptsExhausted)
 
 	owner.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, socket.WaitForClose())
 }
 
 func TestParallelPINGuessesAtSignInGetFiveTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return verifyPIN(env, step, wrongPIN) })
@@ -115,7 +116,7 @@ func TestParallelPINGuessesAtSignInGetFiveTries(t *testing.T) {
 }
 
 func TestParallelPINGuessesInASessionGetFiveTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return changePIN(owner, wrongPIN) })
 

@@ -39,7 +39,7 @@ func resetPIN(env *testutil.Env, user *testutil.User, getCode func(mobile string
 }
 
 func TestRecoverySetsANewPasswordOnALockedAccount(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 5)
 
 	completeRecovery(env, passRecoveryOTP(env, owner), testutil.PIN).RequireStatus(http.StatusOK)
@@ -48,7 +48,7 @@ func TestRecoverySetsANewPasswordOnALockedAccount(t *testing.T) {
 }
 
 func TestRecoveryEndsOtherSessionsAndDeviceTrust(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	recovered := readSession(env, completeRecovery(env, passRecoveryOTP(env, owner), testutil.PIN))
 
@@ -57,13 +57,13 @@ func TestRecoveryEndsOtherSessionsAndDeviceTrust(t *testing.T) {
 }
 
 func TestRecoveryCannotSkipTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	completeRecovery(env, startRecovery(env, owner.Username), testutil.PIN).RequireError(http.StatusUnauthorized, api.ErrorCodeStepExpired)
 }
 
 func TestRecoveryWithAWrongPINKeepsThePassword(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	completeRecovery(env, passRecoveryOTP(env, owner), wrongPIN).RequireError(http.StatusUnauthorized, api.ErrorCodeWrongPIN)
 
@@ -71,7 +71,7 @@ func TestRecoveryWithAWrongPINKeepsThePassword(t *testing.T) {
 }
 
 func TestRecoveryStepsCannotFinishASignIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := startRecovery(env, owner.Username)
 
 	verifyOTP(env, step, env.Mail.GetLastCode(owner.Mobile)).RequireError(http.StatusUnauthorized, api.ErrorCodeStepExpired)
@@ -79,7 +79,7 @@ func TestRecoveryStepsCannotFinishASignIn(t *testing.T) {
 }
 
 func TestRecoveryOTPDoesNotRestorePINAttempts(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := passRecoveryOTP(env, owner)
 	repeatRequest(auth.MaxPINAttempts, func() *testutil.Response { return completeRecovery(env, step, wrongPIN) })
 
@@ -94,7 +94,7 @@ func TestRecoveryIsRefusedWithoutAPIN(t *testing.T) {
 }
 
 func TestRecoveryOfAnUnknownUsernameIsAnsweredAlike(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := &api.OTPDelivery{ResendInSeconds: 30, ResendsLeft: 3}
 
 	for _, username := range []string{owner.Username, "nobody"} {
@@ -107,7 +107,7 @@ func TestRecoveryOfAnUnknownUsernameIsAnsweredAlike(t *testing.T) {
 }
 
 func TestForgottenPINIsErasedWithEveryOtherSessionAndDevice(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := readSession(env, resetPIN(env, owner, env.Mail.GetLastCode)).GetMe().User
 
@@ -117,7 +117,7 @@ func TestForgottenPINIsErasedWithEveryOtherSessionAndDevice(t *testing.T) {
 }
 
 func TestPINResetWithAWrongOTPChangesNothing(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	resetPIN(env, owner, env.GetWrongCode).RequireError(http.StatusUnauthorized, api.ErrorCodeWrongOTP)
 

@@ -91,7 +91,7 @@ func CancelFlows(tx *Tx, userID uuid.UUID) error {
 	if err := tx.Where("subject_id = ?", userID).Delete(&step{}).Error; err != nil {
 		return fmt.Errorf("delete steps: %w", err)
 	}
-	return otp.Revoke(tx.DB, userID)
+	return otp.RevokeCodes(tx.DB, userID)
 }
 
 func lockSession(tx *Tx, principal Principal) (User, session, error) {

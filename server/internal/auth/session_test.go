@@ -12,6 +12,7 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/auth"
+	"bohni/server/internal/live"
 	"bohni/server/internal/testutil"
 )
 
@@ -22,7 +23,7 @@ func listDevices(user *testutil.User) []api.Device {
 }
 
 func TestSessionExpiresThirtyDaysAfterItsLastUse(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	for range 3 {
 		env.Clock.Advance(29 * day)
@@ -34,7 +35,7 @@ func TestSessionExpiresThirtyDaysAfterItsLastUse(t *testing.T) {
 }
 
 func TestRecentlyRenewedSessionIsNotWritten(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Clock.Advance(30 * time.Minute)
 
 	owner.GetMe()
@@ -43,17 +44,17 @@ func TestRecentlyRenewedSessionIsNotWritten(t *testing.T) {
 }
 
 func TestSignOutClosesTheSocketOnEveryInstance(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	socket := env.StartSecondInstance().NewClient(owner.Token).OpenSocket()
 
 	owner.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	owner.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, socket.WaitForClose())
 }
 
 func TestSignOutKeepsOtherSessionsAndDeviceTrust(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	otherSession := env.SignInWithOTP(owner, newDevice)
 
 	owner.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
@@ -62,7 +63,7 @@ func TestSignOutKeepsOtherSessionsAndDeviceTrust(t *testing.T) {
 }
 
 func TestTokenWithoutTheServersSignatureIsRefused(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	parsed, _, err := jwt.NewParser().ParseUnverified(owner.Token, jwt.MapClaims{})
 	require.NoError(t, err)
 
@@ -77,7 +78,7 @@ func TestTokenWithoutTheServersSignatureIsRefused(t *testing.T) {
 }
 
 func TestLiveSessionsExcludeExpiredAndUnknownOnes(t *testing.T) {
-	env, expiring := testutil.StartWithOwner(t)
+	env, expiring := testutil.StartWithMerchant(t)
 	service := env.App.Services.Auth
 	expired, err := service.Authenticate(t.Context(), expiring.Token)
 	require.NoError(t, err)
@@ -92,7 +93,7 @@ func TestLiveSessionsExcludeExpiredAndUnknownOnes(t *testing.T) {
 }
 
 func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.StartSignIn(owner, newDevice)
 	failLogins(env, "nobody", 1)
 
@@ -106,7 +107,7 @@ func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
 }
 
 func TestDeviceListNamesDevicesAndMarksTheCurrentOne(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	login := api.LoginRequest{Username: owner.Username, Password: testutil.Password, DeviceID: newDevice, DeviceName: new(" Redmi 12 ")}
 	step := testutil.Decode[api.SignInStep](env.Post("/auth/login", login), http.StatusOK)
 	verifyOTP(env, step, env.Mail.GetLastCode(owner.Mobile)).RequireStatus(http.StatusOK)
@@ -120,19 +121,19 @@ func TestDeviceListNamesDevicesAndMarksTheCurrentOne(t *testing.T) {
 }
 
 func TestRemovedDeviceLosesItsSessionsAndTrust(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	removedSession := env.SignInWithOTP(owner, newDevice)
 	socket := removedSession.OpenSocket()
 
 	owner.Delete("/me/devices/" + listDevices(owner)[0].ID.String()).RequireStatus(http.StatusNoContent)
 
 	removedSession.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, socket.WaitForClose())
 	assert.Equal(t, api.SignInStepNextStepOTP, env.StartSignIn(owner, newDevice).NextStep)
 }
 
 func TestAnotherUsersDeviceCannotBeRemoved(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 
 	cashier.Delete("/me/devices/"+listDevices(owner)[0].ID.String()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)

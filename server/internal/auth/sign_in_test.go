@@ -13,7 +13,7 @@ import (
 )
 
 func TestTrustedDeviceSignsInWithThePIN(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	step := env.StartSignIn(owner, owner.DeviceID)
 
@@ -23,7 +23,7 @@ func TestTrustedDeviceSignsInWithThePIN(t *testing.T) {
 }
 
 func TestNewDeviceSignsInWithTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	step := env.StartSignIn(owner, newDevice)
 
@@ -33,13 +33,13 @@ func TestNewDeviceSignsInWithTheOTP(t *testing.T) {
 }
 
 func TestUsernameFromACapitalizingKeyboardSignsIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	env.LogIn(strings.ToUpper(owner.Username)+" ", testutil.Password, owner.DeviceID).RequireStatus(http.StatusOK)
 }
 
 func TestPassedOTPTrustsTheDevice(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	env.SignInWithOTP(owner, newDevice)
 
@@ -47,19 +47,19 @@ func TestPassedOTPTrustsTheDevice(t *testing.T) {
 }
 
 func TestPassedOTPVerifiesTheMobile(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	assert.True(t, env.SignInWithOTP(owner, newDevice).GetMe().User.MobileVerified)
 }
 
 func TestPINIsRefusedOnAnUntrustedDevice(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	verifyPIN(env, env.StartSignIn(owner, newDevice), testutil.PIN).RequireError(http.StatusUnauthorized, api.ErrorCodeStepExpired)
 }
 
 func TestDeviceTrustBelongsToOneUser(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 
 	assert.Equal(t, api.SignInStepNextStepOTP, env.StartSignIn(owner, cashier.DeviceID).NextStep)
@@ -74,7 +74,7 @@ func TestUserWithoutAPINSignsInWithTheOTP(t *testing.T) {
 }
 
 func TestPINStepCanSwitchToTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	resendOTP(env, step).RequireStatus(http.StatusOK)
@@ -83,26 +83,26 @@ func TestPINStepCanSwitchToTheOTP(t *testing.T) {
 }
 
 func TestSuspendedBusinessCanSignIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Suspend(owner)
 
 	assert.Equal(t, api.BusinessStatusSuspended, env.SignInWithOTP(owner, newDevice).GetMe().Business.Status)
 }
 
 func TestStepTokenIsRefusedAsASessionToken(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	env.NewClient(env.StartSignIn(owner, owner.DeviceID).StepToken).RequireSignedOut()
 }
 
 func TestSessionTokenIsRefusedAsAStepToken(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	verifyPIN(env, api.SignInStep{StepToken: owner.Token}, testutil.PIN).RequireError(http.StatusUnauthorized, api.ErrorCodeStepExpired)
 }
 
 func TestStepTokenWorksOnce(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	actual := env.CountOutcomes(parallelRequestCount, func() *testutil.Response { return verifyPIN(env, step, testutil.PIN) })
@@ -111,7 +111,7 @@ func TestStepTokenWorksOnce(t *testing.T) {
 }
 
 func TestStepTokenExpires(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	step := env.StartSignIn(owner, owner.DeviceID)
 
 	env.Clock.Advance(auth.StepLifetime)
@@ -120,7 +120,7 @@ func TestStepTokenExpires(t *testing.T) {
 }
 
 func TestLogsHoldNoCredential(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failLogins(env, owner.Username, 1)
 	session := env.SignInWithOTP(owner, newDevice)
 

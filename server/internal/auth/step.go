@@ -112,7 +112,7 @@ func (s *Service) SendStepOTP(ctx context.Context, token string) (api.OTPDeliver
 	if err != nil {
 		return api.OTPDelivery{}, err
 	}
-	delivery, err := s.otps.Send(ctx, otp.Request{
+	delivery, err := s.otps.SendCode(ctx, otp.Request{
 		SubjectID:  current.SubjectID,
 		Purpose:    otpPurposes[current.Kind],
 		Mobile:     user.Mobile,
@@ -139,7 +139,7 @@ func (s *Service) StartOTPStep(ctx context.Context, token string) (api.SignInSte
 // VerifyUserOTP consumes a code that was sent to the locked user's current
 // mobile number, which is thereby verified.
 func (s *Service) VerifyUserOTP(tx *Tx, user User, purpose otp.Purpose, code string) error {
-	mobile, err := s.otps.Verify(tx.DB, user.ID, purpose, code)
+	mobile, err := s.otps.VerifyCode(tx.DB, user.ID, purpose, code)
 	if err != nil {
 		return err
 	}

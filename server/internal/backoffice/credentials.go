@@ -36,10 +36,10 @@ type CredentialReset struct {
 	Reason string
 }
 
-// Reset erases the user's password, PIN, sessions and devices, and sends an
+// ResetCredentials erases the user's password, PIN, sessions and devices, and sends an
 // invitation code with which they set new ones. The operator never learns a
 // credential. It returns the user as changed.
-func (r *CredentialResetter) Reset(ctx context.Context, request CredentialReset) (auth.User, error) {
+func (r *CredentialResetter) ResetCredentials(ctx context.Context, request CredentialReset) (auth.User, error) {
 	form := input.NewForm()
 	request.Username = form.Read("username", request.Username, input.ParseUsername)
 	request.Reason = form.Read("reason", request.Reason, parseReason)
@@ -57,7 +57,7 @@ func (r *CredentialResetter) Reset(ctx context.Context, request CredentialReset)
 	if err != nil {
 		return auth.User{}, err
 	}
-	if _, err := r.otps.Send(ctx, auth.NewInvitation(user)); err != nil {
+	if _, err := r.otps.SendCode(ctx, auth.NewInvitation(user)); err != nil {
 		return auth.User{}, fmt.Errorf("the credentials are erased but no code was sent, so run the command again: %w", err)
 	}
 	return user, nil

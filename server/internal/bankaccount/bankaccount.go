@@ -32,8 +32,8 @@ const (
 
 var errNotFound = apperror.NewNotFound("bank account")
 
-// Options holds the dependencies of a Service.
-type Options struct {
+// Service manages bank accounts.
+type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
 	Cipher    *Cipher
@@ -45,18 +45,8 @@ type Options struct {
 	TriggerSubmitJob func()
 }
 
-// Service manages bank accounts.
-type Service struct {
-	Options
-}
-
-// NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{options}
-}
-
-// Add links an account to the owner's business and queues its verification.
-func (s *Service) Add(ctx context.Context, owner auth.Principal, request api.AddBankAccountRequest) (api.BankAccount, error) {
+// AddAccount links an account to the owner's business and queues its verification.
+func (s *Service) AddAccount(ctx context.Context, owner auth.Principal, request api.AddBankAccountRequest) (api.BankAccount, error) {
 	form := input.NewForm()
 	holderName := form.Read("holderName", request.HolderName, input.RequiredLine(maxHolderNameLength))
 	number := form.Read("accountNumber", request.AccountNumber, input.ParseAccountNumber)
@@ -86,7 +76,7 @@ func (s *Service) Add(ctx context.Context, owner auth.Principal, request api.Add
 	}
 	s.publishAccount(account)
 	s.TriggerSubmitJob()
-	s.Notices.StartDelivery()
+	s.Notices.TriggerDelivery()
 	return account.ToAPI(), nil
 }
 
@@ -116,7 +106,7 @@ func (s *Service) insertAccount(tx *gorm.DB, account BankAccount, number string)
 	if err := tx.Create(&account).Error; err != nil {
 		return fmt.Errorf("insert bank account: %w", err)
 	}
-	return s.Notices.QueueForOwner(tx, account.BusinessID,
+	return s.Notices.QueueOwnerNotice(tx, account.BusinessID,
 		fmt.Sprintf("Bank account ending %s was added to your Bohni account.", account.AccountLast4))
 }
 
@@ -133,8 +123,8 @@ func (s *Service) findDuplicate(linked []BankAccount, ifsc, number string) (*Ban
 	return nil, nil
 }
 
-// List returns the linked accounts of businessID, newest first.
-func (s *Service) List(ctx context.Context, businessID uuid.UUID) (api.BankAccountList, error) {
+// ListAccounts returns the linked accounts of businessID, newest first.
+func (s *Service) ListAccounts(ctx context.Context, businessID uuid.UUID) (api.BankAccountList, error) {
 	accounts, err := findLinkedAccounts(s.DB.WithContext(ctx), businessID)
 	if err != nil {
 		return api.BankAccountList{}, err
@@ -143,20 +133,20 @@ func (s *Service) List(ctx context.Context, businessID uuid.UUID) (api.BankAccou
 	return api.BankAccountList{Items: page.Items}, nil
 }
 
-// Remove unlinks an account. Its open withdrawals still complete.
-func (s *Service) Remove(ctx context.Context, businessID, id uuid.UUID) error {
+// RemoveAccount unlinks an account. Its open withdrawals still complete.
+func (s *Service) RemoveAccount(ctx context.Context, businessID, id uuid.UUID) error {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		account, err := s.unlinkAccount(tx, businessID, id)
 		if err != nil {
 			return err
 		}
-		return s.Notices.QueueForOwner(tx, businessID,
+		return s.Notices.QueueOwnerNotice(tx, businessID,
 			fmt.Sprintf("Bank account ending %s was removed from your Bohni account.", account.AccountLast4))
 	})
 	if err != nil {
 		return err
 	}
-	s.Notices.StartDelivery()
+	s.Notices.TriggerDelivery()
 	return nil
 }
 

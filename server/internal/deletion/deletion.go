@@ -1,8 +1,8 @@
 // Package deletion closes accounts from the web page, and purges their records
 // once the legal retention period has passed.
 //
-// The page calls Start, VerifyOTP and Confirm in that order; each returns the
-// token that the next one takes.
+// The page calls StartDeletion, VerifyOTP and ConfirmDeletion in that order;
+// each returns the token that the next one takes.
 package deletion
 
 import (
@@ -22,23 +22,13 @@ import (
 	"bohni/server/internal/otp"
 )
 
-// Options holds the dependencies of a Service.
-type Options struct {
+// Service deletes accounts and purges expired records.
+type Service struct {
 	DB             *gorm.DB
 	Clock          clock.Clock
 	Auth           *auth.Service
 	Notices        *notice.Service
 	RetentionYears int
-}
-
-// Service deletes accounts and purges expired records.
-type Service struct {
-	options Options
-}
-
-// NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{options: options}
 }
 
 // Summary describes what a deletion affects.
@@ -56,8 +46,8 @@ type Summary struct {
 	HeldPaise      int64
 }
 
-// Start checks the password under the sign-in lockout and sends an OTP.
-func (s *Service) Start(ctx context.Context, rawUsername, rawPassword string) (api.SignInStep, error) {
+// StartDeletion checks the password under the sign-in lockout and sends an OTP.
+func (s *Service) StartDeletion(ctx context.Context, rawUsername, rawPassword string) (api.SignInStep, error) {
 	form := input.NewForm()
 	username := form.Read("username", rawUsername, input.ParseUsername)
 	password := form.Read("password", rawPassword, input.ParsePassword)
@@ -65,32 +55,32 @@ func (s *Service) Start(ctx context.Context, rawUsername, rawPassword string) (a
 		return api.SignInStep{}, err
 	}
 	var stepToken string
-	err := s.options.Auth.CheckCredentials(ctx, username, password, func(tx *auth.Tx, user auth.User) (err error) {
-		stepToken, err = s.options.Auth.CreateStep(tx.DB, user.ID, auth.StepDeletionOTP, auth.DeviceIdentity{})
+	err := s.Auth.CheckCredentials(ctx, username, password, func(tx *auth.Tx, user auth.User) (err error) {
+		stepToken, err = s.Auth.CreateStep(tx.DB, user.ID, auth.StepDeletionOTP, auth.DeviceIdentity{})
 		return err
 	})
 	if err != nil {
 		return api.SignInStep{}, err
 	}
-	return s.options.Auth.StartOTPStep(ctx, stepToken)
+	return s.Auth.StartOTPStep(ctx, stepToken)
 }
 
-// ResendOTP sends a new code for the step that Start returned.
+// ResendOTP sends a new code for the step that StartDeletion returned.
 func (s *Service) ResendOTP(ctx context.Context, stepToken string) (api.OTPDelivery, error) {
-	return s.options.Auth.SendStepOTP(ctx, stepToken)
+	return s.Auth.SendStepOTP(ctx, stepToken)
 }
 
-// VerifyOTP exchanges the step token for the token that GetSummary and Confirm take.
+// VerifyOTP exchanges the step token for the token that GetSummary and ConfirmDeletion take.
 func (s *Service) VerifyOTP(ctx context.Context, stepToken, rawCode string) (confirmationToken string, err error) {
 	code, err := input.ReadField("otp", rawCode, input.ParseOTP)
 	if err != nil {
 		return "", err
 	}
-	err = s.options.Auth.UseStep(ctx, stepToken, auth.StepDeletionOTP, func(tx *auth.Tx, user auth.User, identity auth.DeviceIdentity) (err error) {
-		if err := s.options.Auth.VerifyUserOTP(tx, user, otp.PurposeDeletion, code); err != nil {
+	err = s.Auth.UseStep(ctx, stepToken, auth.StepDeletionOTP, func(tx *auth.Tx, user auth.User, identity auth.DeviceIdentity) (err error) {
+		if err := s.Auth.VerifyUserOTP(tx, user, otp.PurposeDeletion, code); err != nil {
 			return err
 		}
-		confirmationToken, err = s.options.Auth.CreateStep(tx.DB, user.ID, auth.StepDeletionConfirmation, identity)
+		confirmationToken, err = s.Auth.CreateStep(tx.DB, user.ID, auth.StepDeletionConfirmation, identity)
 		return err
 	})
 	return confirmationToken, err
@@ -98,58 +88,58 @@ func (s *Service) VerifyOTP(ctx context.Context, stepToken, rawCode string) (con
 
 // GetSummary describes the deletion that confirmationToken would confirm.
 func (s *Service) GetSummary(ctx context.Context, confirmationToken string) (Summary, error) {
-	db := s.options.DB.WithContext(ctx)
-	user, err := s.options.Auth.FindStepUser(db, confirmationToken, auth.StepDeletionConfirmation)
+	db := s.DB.WithContext(ctx)
+	user, err := s.Auth.FindStepUser(db, confirmationToken, auth.StepDeletionConfirmation)
 	if err != nil {
 		return Summary{}, err
 	}
 	return s.buildSummary(db, user)
 }
 
-// Confirm deletes the account. A remaining balance does not prevent it.
-func (s *Service) Confirm(ctx context.Context, confirmationToken string) (Summary, error) {
+// ConfirmDeletion deletes the account. A remaining balance does not prevent it.
+func (s *Service) ConfirmDeletion(ctx context.Context, confirmationToken string) (Summary, error) {
 	var summary Summary
-	err := s.options.Auth.UseStep(ctx, confirmationToken, auth.StepDeletionConfirmation, func(tx *auth.Tx, user auth.User, _ auth.DeviceIdentity) (err error) {
+	err := s.Auth.UseStep(ctx, confirmationToken, auth.StepDeletionConfirmation, func(tx *auth.Tx, user auth.User, _ auth.DeviceIdentity) (err error) {
 		if summary, err = s.buildSummary(tx.DB, user); err != nil {
 			return err
 		}
-		if err := s.options.Notices.Queue(tx.DB, user.Mobile, fmt.Sprintf("Your Bohni account %s was deleted.", user.Username)); err != nil {
+		if err := s.Notices.QueueNotice(tx.DB, user.Mobile, fmt.Sprintf("Your Bohni account %s was deleted.", user.Username)); err != nil {
 			return err
 		}
 		if summary.IsOwner {
-			return deleteBusiness(tx, user, s.options.Clock.Now())
+			return deleteBusiness(tx, user, s.Clock.Now())
 		}
-		return deleteUser(tx, user, s.options.Clock.Now())
+		return deleteUser(tx, user, s.Clock.Now())
 	})
 	if err != nil {
 		return Summary{}, err
 	}
-	s.options.Notices.StartDelivery()
+	s.Notices.TriggerDelivery()
 	return summary, nil
 }
 
 func (s *Service) buildSummary(db *gorm.DB, user auth.User) (Summary, error) {
-	employer, err := business.Find(db, user.BusinessID)
+	affected, err := business.Find(db, user.BusinessID)
 	if err != nil {
 		return Summary{}, err
 	}
 	summary := Summary{
 		Username:       user.Username,
-		DisplayName:    employer.DisplayName,
+		DisplayName:    affected.DisplayName,
 		IsOwner:        user.Role == api.RoleOwner,
-		RetentionYears: s.options.RetentionYears,
+		RetentionYears: s.RetentionYears,
 	}
 	if !summary.IsOwner {
 		return summary, nil
 	}
 	var wallet ledger.Wallet
-	if err := db.Where("business_id = ?", employer.ID).Take(&wallet).Error; err != nil {
-		return Summary{}, fmt.Errorf("load wallet of business %s: %w", employer.ID, err)
+	if err := db.Where("business_id = ?", affected.ID).Take(&wallet).Error; err != nil {
+		return Summary{}, fmt.Errorf("load wallet of business %s: %w", affected.ID, err)
 	}
 	summary.AvailablePaise, summary.HeldPaise = wallet.GetAvailablePaise(), wallet.HeldPaise
-	err = db.Model(&auth.User{}).Where("business_id = ? AND id <> ? AND deleted_at IS NULL", employer.ID, user.ID).Count(&summary.StaffCount).Error
+	err = db.Model(&auth.User{}).Where("business_id = ? AND id <> ? AND deleted_at IS NULL", affected.ID, user.ID).Count(&summary.StaffCount).Error
 	if err != nil {
-		return Summary{}, fmt.Errorf("count staff of business %s: %w", employer.ID, err)
+		return Summary{}, fmt.Errorf("count staff of business %s: %w", affected.ID, err)
 	}
 	return summary, nil
 }

@@ -23,8 +23,8 @@ const (
 // ended. Their attachments lose their last reference, so the attachment cleanup
 // job then deletes the files.
 func (s *Service) PurgeExpired(ctx context.Context) error {
-	db := s.options.DB.WithContext(ctx)
-	cutoff := s.options.Clock.Now().AddDate(-s.options.RetentionYears, 0, 0)
+	db := s.DB.WithContext(ctx)
+	cutoff := s.Clock.Now().AddDate(-s.RetentionYears, 0, 0)
 	var businessIDs []uuid.UUID
 	if err := selectExpiredWallets(db, cutoff).Pluck("wallets.business_id", &businessIDs).Error; err != nil {
 		return fmt.Errorf("find businesses to purge: %w", err)

@@ -41,7 +41,7 @@ func createRecords(t *testing.T, env *testutil.Env, owner *testutil.User) {
 // later is covered too. It leaves out empty tables.
 func countRowsByTable(t *testing.T, env *testutil.Env) map[string]int {
 	t.Helper()
-	for _, job := range []string{notice.DeliveryJobName, auth.CleanupJobName, ticket.CleanupJob} {
+	for _, job := range []string{notice.DeliveryJobName, auth.CleanupJobName, ticket.CleanupJobName} {
 		env.RunJob(job)
 	}
 	tables, err := env.DB.Migrator().GetTables()
@@ -63,7 +63,7 @@ func countAttachmentFiles(t *testing.T, env *testutil.Env) int {
 }
 
 func TestRecordsAreKeptUntilTheRetentionDate(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	createRecords(t, env, owner)
 	deleteAccount(t, env, owner)
 	expected := countRowsByTable(t, env)
@@ -75,7 +75,7 @@ func TestRecordsAreKeptUntilTheRetentionDate(t *testing.T) {
 }
 
 func TestEveryRecordAndFileIsPurgedAfterTheRetentionDate(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	createRecords(t, env, owner)
 	deleteAccount(t, env, owner)
 
@@ -86,7 +86,7 @@ func TestEveryRecordAndFileIsPurgedAfterTheRetentionDate(t *testing.T) {
 }
 
 func TestPurgeLeavesOtherBusinesses(t *testing.T) {
-	env, remainingOwner := testutil.StartWithOwner(t)
+	env, remainingOwner := testutil.StartWithMerchant(t)
 	createRecords(t, env, remainingOwner)
 	env.Clock.Advance(auth.SessionLifetime + time.Hour)
 	expected := countRowsByTable(t, env)
@@ -100,7 +100,7 @@ func TestPurgeLeavesOtherBusinesses(t *testing.T) {
 }
 
 func TestBusinessWithABalanceIsNeverPurged(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 100)
 	deleteAccount(t, env, owner)
 
@@ -110,7 +110,7 @@ func TestBusinessWithABalanceIsNeverPurged(t *testing.T) {
 }
 
 func TestBusinessWithAPendingReviewIsNotPurged(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 50000)
 	withdrawal := requestWithdrawal(env, owner, 50000)
 	reportPaid(env, withdrawal)
@@ -123,7 +123,7 @@ func TestBusinessWithAPendingReviewIsNotPurged(t *testing.T) {
 }
 
 func TestMoneyThatMovesAfterDeletionRestartsTheRetentionPeriod(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 50000)
 	withdrawal := requestWithdrawal(env, owner, 50000)
 	deleteAccount(t, env, owner)
@@ -137,7 +137,7 @@ func TestMoneyThatMovesAfterDeletionRestartsTheRetentionPeriod(t *testing.T) {
 }
 
 func TestDeletedCashiersIdentityIsErasedAfterTheRetentionDate(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	cashier.CreateCollection(10000)
 	deleteAccount(t, env, cashier)

@@ -8,7 +8,7 @@ import (
 
 // Register implements POST /auth/register.
 func (s *Server) Register(ctx context.Context, request api.RegisterRequestObject) (api.RegisterResponseObject, error) {
-	session, err := s.Registration.Register(ctx, *request.Body)
+	session, err := s.Registration.RegisterBusiness(ctx, *request.Body)
 	return api.Register201JSONResponse(session), err
 }
 

@@ -9,13 +9,13 @@ import (
 
 // ListStaff implements GET /staff.
 func (s *Server) ListStaff(ctx context.Context, request api.ListStaffRequestObject) (api.ListStaffResponseObject, error) {
-	cashiers, err := s.Staff.List(ctx, getPrincipal(ctx), database.PageRequest(request.Params))
+	cashiers, err := s.Staff.ListCashiers(ctx, getPrincipal(ctx), database.PageRequest(request.Params))
 	return api.ListStaff200JSONResponse(cashiers), err
 }
 
 // InviteStaff implements POST /staff.
 func (s *Server) InviteStaff(ctx context.Context, request api.InviteStaffRequestObject) (api.InviteStaffResponseObject, error) {
-	cashier, err := s.Staff.Invite(ctx, getPrincipal(ctx), *request.Body)
+	cashier, err := s.Staff.InviteCashier(ctx, getPrincipal(ctx), *request.Body)
 	return api.InviteStaff201JSONResponse(cashier), err
 }
 
@@ -26,12 +26,12 @@ func (s *Server) ResendInvitation(ctx context.Context, request api.ResendInvitat
 
 // DeactivateStaff implements POST /staff/{id}/deactivate.
 func (s *Server) DeactivateStaff(ctx context.Context, request api.DeactivateStaffRequestObject) (api.DeactivateStaffResponseObject, error) {
-	cashier, err := s.Staff.Deactivate(ctx, getPrincipal(ctx), request.ID)
+	cashier, err := s.Staff.DeactivateCashier(ctx, getPrincipal(ctx), request.ID)
 	return api.DeactivateStaff200JSONResponse(cashier), err
 }
 
 // ReactivateStaff implements POST /staff/{id}/reactivate.
 func (s *Server) ReactivateStaff(ctx context.Context, request api.ReactivateStaffRequestObject) (api.ReactivateStaffResponseObject, error) {
-	cashier, err := s.Staff.Reactivate(ctx, getPrincipal(ctx), request.ID)
+	cashier, err := s.Staff.ReactivateCashier(ctx, getPrincipal(ctx), request.ID)
 	return api.ReactivateStaff200JSONResponse(cashier), err
 }

@@ -9,8 +9,5 @@ import (
 // GetWallet implements GET /wallet.
 func (s *Server) GetWallet(ctx context.Context, _ api.GetWalletRequestObject) (api.GetWalletResponseObject, error) {
 	wallet, err := s.Ledger.GetWallet(ctx, getPrincipal(ctx).BusinessID)
-	if err != nil {
-		return nil, err
-	}
-	return api.GetWallet200JSONResponse(wallet), nil
+	return api.GetWallet200JSONResponse(wallet), err
 }

@@ -9,19 +9,19 @@ import (
 
 // ListWithdrawals implements GET /withdrawals.
 func (s *Server) ListWithdrawals(ctx context.Context, request api.ListWithdrawalsRequestObject) (api.ListWithdrawalsResponseObject, error) {
-	list, err := s.Withdrawals.List(ctx, getPrincipal(ctx).BusinessID, database.PageRequest(request.Params))
+	list, err := s.Withdrawals.ListWithdrawals(ctx, getPrincipal(ctx).BusinessID, database.PageRequest(request.Params))
 	return api.ListWithdrawals200JSONResponse(list), err
 }
 
 // CreateWithdrawal implements POST /withdrawals.
 func (s *Server) CreateWithdrawal(ctx context.Context, request api.CreateWithdrawalRequestObject) (api.CreateWithdrawalResponseObject, error) {
-	withdrawal, err := s.Withdrawals.Create(ctx, getPrincipal(ctx), *request.Body)
+	withdrawal, err := s.Withdrawals.CreateWithdrawal(ctx, getPrincipal(ctx), *request.Body)
 	return api.CreateWithdrawal200JSONResponse(withdrawal), err
 }
 
 // GetWithdrawal implements GET /withdrawals/{id}.
 func (s *Server) GetWithdrawal(ctx context.Context, request api.GetWithdrawalRequestObject) (api.GetWithdrawalResponseObject, error) {
-	withdrawal, err := s.Withdrawals.Get(ctx, getPrincipal(ctx).BusinessID, request.ID)
+	withdrawal, err := s.Withdrawals.GetWithdrawal(ctx, getPrincipal(ctx).BusinessID, request.ID)
 	return api.GetWithdrawal200JSONResponse(withdrawal), err
 }
 

@@ -37,66 +37,51 @@ type notice struct {
 	CreatedAt     time.Time
 }
 
-// Options holds the dependencies of a Service.
-type Options struct {
+// Service queues and delivers notices.
+type Service struct {
 	DB             *gorm.DB
 	Clock          clock.Clock
 	Sender         *mail.Sender
 	SupportContact string
-	// TriggerDelivery requests a run of DeliveryJobName.
+	// TriggerDelivery requests a run of DeliveryJobName. Call it after the commit.
 	TriggerDelivery func()
 }
 
-// Service queues and delivers notices.
-type Service struct {
-	options Options
-}
-
-// NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{options: options}
-}
-
-// Queue stores a notice to mobile in tx. change is a sentence that says what changed.
-func (s *Service) Queue(tx *gorm.DB, mobile, change string) error {
-	now := s.options.Clock.Now()
-	body := fmt.Sprintf("%s If this was not you, contact %s at once.", change, s.options.SupportContact)
+// QueueNotice stores a notice to mobile in tx. change is a sentence that says what changed.
+func (s *Service) QueueNotice(tx *gorm.DB, mobile, change string) error {
+	now := s.Clock.Now()
+	body := fmt.Sprintf("%s If this was not you, contact %s at once.", change, s.SupportContact)
 	if err := tx.Create(&notice{ID: uuid.New(), Mobile: mobile, Body: body, NextAttemptAt: now, CreatedAt: now}).Error; err != nil {
 		return fmt.Errorf("queue notice: %w", err)
 	}
 	return nil
 }
 
-// QueueForOwner is Queue to the mobile number of the business's owner.
-func (s *Service) QueueForOwner(tx *gorm.DB, businessID uuid.UUID, change string) error {
+// QueueOwnerNotice is QueueNotice to the mobile number of the business's owner.
+func (s *Service) QueueOwnerNotice(tx *gorm.DB, businessID uuid.UUID, change string) error {
 	owned, err := business.Find(tx, businessID)
 	if err != nil {
 		return err
 	}
-	return s.Queue(tx, owned.Mobile, change)
-}
-
-// StartDelivery sends the queued notices in the background. Call it after the commit.
-func (s *Service) StartDelivery() {
-	s.options.TriggerDelivery()
+	return s.QueueNotice(tx, owned.Mobile, change)
 }
 
 // DeliverPending sends every notice that is due, at least once.
 func (s *Service) DeliverPending(ctx context.Context) error {
-	err := s.options.DB.WithContext(ctx).Where("created_at < ?", s.options.Clock.Now().Add(-maxAge)).Delete(&notice{}).Error
+	err := s.DB.WithContext(ctx).Where("created_at < ?", s.Clock.Now().Add(-maxAge)).Delete(&notice{}).Error
 	if err != nil {
 		return fmt.Errorf("delete undeliverable notices: %w", err)
 	}
-	return outbox.Queue{DB: s.options.DB, Clock: s.options.Clock, Table: "notices"}.Process(ctx, s.deliverNotice)
+	return outbox.Queue{DB: s.DB, Clock: s.Clock, Table: "notices"}.Process(ctx, s.deliverNotice)
 }
 
 func (s *Service) deliverNotice(ctx context.Context, id uuid.UUID) error {
-	db := s.options.DB.WithContext(ctx)
+	db := s.DB.WithContext(ctx)
 	var due notice
 	if err := db.Where("id = ?", id).Take(&due).Error; err != nil {
 		return fmt.Errorf("load notice: %w", err)
 	}
-	if err := s.options.Sender.Send(ctx, due.Mobile, subject, due.Body); err != nil {
+	if err := s.Sender.Send(ctx, due.Mobile, subject, due.Body); err != nil {
 		return err
 	}
 	return db.Delete(&due).Error

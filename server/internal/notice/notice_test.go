@@ -13,8 +13,8 @@ import (
 )
 
 func startWithNotice(t *testing.T) (*testutil.Env, *testutil.User) {
-	env, owner := testutil.StartWithOwner(t)
-	require.NoError(t, env.App.Services.Notices.QueueForOwner(env.DB, owner.BusinessID, "Something changed."))
+	env, owner := testutil.StartWithMerchant(t)
+	require.NoError(t, env.App.Notices.QueueOwnerNotice(env.DB, owner.BusinessID, "Something changed."))
 	return env, owner
 }
 

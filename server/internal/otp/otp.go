@@ -77,10 +77,10 @@ func NewService(db *gorm.DB, timeSource clock.Clock, sender *mail.Sender, master
 	return &Service{db: db, clock: timeSource, sender: sender, hasher: secret.NewHasher(masterKey, "otp")}
 }
 
-// Verify consumes the subject's newest code and returns the number it was sent
+// VerifyCode consumes the subject's newest code and returns the number it was sent
 // to. A wrong code is counted in tx, so the caller commits tx after an
 // *apperror.Error too.
-func (s *Service) Verify(tx *gorm.DB, subjectID uuid.UUID, purpose Purpose, code string) (mobile string, err error) {
+func (s *Service) VerifyCode(tx *gorm.DB, subjectID uuid.UUID, purpose Purpose, code string) (mobile string, err error) {
 	history, err := lockHistory(tx, subjectID, purpose)
 	if err != nil {
 		return "", err
@@ -102,8 +102,8 @@ func (s *Service) Verify(tx *gorm.DB, subjectID uuid.UUID, purpose Purpose, code
 	return current.Mobile, nil
 }
 
-// Revoke expires every code of the subject. The used quota stays used.
-func Revoke(tx *gorm.DB, subjectID uuid.UUID) error {
+// RevokeCodes expires every code of the subject. The used quota stays used.
+func RevokeCodes(tx *gorm.DB, subjectID uuid.UUID) error {
 	if err := tx.Model(&sentCode{}).Where("subject_id = ?", subjectID).Update("expires_at", gorm.Expr("sent_at")).Error; err != nil {
 		return fmt.Errorf("revoke otps: %w", err)
 	}

@@ -33,9 +33,9 @@ type Request struct {
 	AllowReuse bool
 }
 
-// Send delivers a new code, which replaces the previous one. It holds no
+// SendCode delivers a new code, which replaces the previous one. It holds no
 // database connection while it waits for the mail server.
-func (s *Service) Send(ctx context.Context, request Request) (api.OTPDelivery, error) {
+func (s *Service) SendCode(ctx context.Context, request Request) (api.OTPDelivery, error) {
 	code, err := generateCode()
 	if err != nil {
 		return api.OTPDelivery{}, err

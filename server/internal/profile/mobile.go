@@ -15,23 +15,23 @@ import (
 
 // StartMobileVerification sends a code to the caller's current mobile number.
 func (s *Service) StartMobileVerification(ctx context.Context, principal auth.Principal) (api.OTPDelivery, error) {
-	user, err := auth.FindUser(s.options.DB.WithContext(ctx), principal.UserID)
+	user, err := auth.FindUser(s.DB.WithContext(ctx), principal.UserID)
 	if err != nil {
 		return api.OTPDelivery{}, err
 	}
-	return s.options.OTPs.Send(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileVerification, Mobile: user.Mobile, AllowReuse: true})
+	return s.OTPs.SendCode(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileVerification, Mobile: user.Mobile, AllowReuse: true})
 }
 
 // ConfirmMobileVerification marks the caller's mobile number as verified.
 func (s *Service) ConfirmMobileVerification(ctx context.Context, principal auth.Principal, rawCode string) (api.Me, error) {
 	return s.confirmCode(ctx, principal, rawCode, func(tx *auth.Tx, user auth.User, code string) error {
-		return s.options.Auth.VerifyUserOTP(tx, user, otp.PurposeMobileVerification, code)
+		return s.Auth.VerifyUserOTP(tx, user, otp.PurposeMobileVerification, code)
 	})
 }
 
 // StartMobileChange checks the password and the PIN, and sends a code to the new number.
 func (s *Service) StartMobileChange(ctx context.Context, principal auth.Principal, request api.MobileChangeRequest) (api.OTPDelivery, error) {
-	user, err := auth.FindUser(s.options.DB.WithContext(ctx), principal.UserID)
+	user, err := auth.FindUser(s.DB.WithContext(ctx), principal.UserID)
 	if err != nil {
 		return api.OTPDelivery{}, err
 	}
@@ -45,30 +45,30 @@ func (s *Service) StartMobileChange(ctx context.Context, principal auth.Principa
 	if err := form.ToError(); err != nil {
 		return api.OTPDelivery{}, err
 	}
-	if err := s.options.Auth.ConfirmPassword(ctx, principal, "password", password); err != nil {
+	if err := s.Auth.ConfirmPassword(ctx, principal, "password", password); err != nil {
 		return api.OTPDelivery{}, err
 	}
-	if err := s.options.Auth.ConfirmPIN(ctx, principal, "pin", pin); err != nil {
+	if err := s.Auth.ConfirmPIN(ctx, principal, "pin", pin); err != nil {
 		return api.OTPDelivery{}, err
 	}
-	return s.options.OTPs.Send(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileChange, Mobile: mobile, AllowReuse: true})
+	return s.OTPs.SendCode(ctx, otp.Request{SubjectID: user.ID, Purpose: otp.PurposeMobileChange, Mobile: mobile, AllowReuse: true})
 }
 
 // ConfirmMobileChange switches to the number that received the code.
 func (s *Service) ConfirmMobileChange(ctx context.Context, principal auth.Principal, rawCode string) (api.Me, error) {
 	me, err := s.confirmCode(ctx, principal, rawCode, func(tx *auth.Tx, user auth.User, code string) error {
-		mobile, err := s.options.OTPs.Verify(tx.DB, user.ID, otp.PurposeMobileChange, code)
+		mobile, err := s.OTPs.VerifyCode(tx.DB, user.ID, otp.PurposeMobileChange, code)
 		if err != nil {
 			return err
 		}
-		return ReplaceMobile(tx, s.options.Notices, user, mobile, true)
+		return ReplaceMobile(tx, s.Notices, user, mobile, true)
 	})
 	if err != nil {
 		return api.Me{}, err
 	}
-	s.options.Notices.StartDelivery()
+	s.Notices.TriggerDelivery()
 	if principal.IsOwner() {
-		s.options.Publisher.Publish(live.Event{BusinessID: principal.BusinessID, Type: live.BusinessUpdated, Data: me.Business})
+		s.Publisher.Publish(live.Event{BusinessID: principal.BusinessID, Type: live.BusinessUpdated, Data: me.Business})
 	}
 	return me, nil
 }
@@ -89,7 +89,7 @@ func ReplaceMobile(tx *auth.Tx, notices *notice.Service, user auth.User, mobile 
 		return err
 	}
 	change := fmt.Sprintf("The mobile number of your Bohni account was changed to one ending in %s.", otp.GetLastDigits(mobile))
-	return notices.Queue(tx.DB, user.Mobile, change)
+	return notices.QueueNotice(tx.DB, user.Mobile, change)
 }
 
 // confirmCode runs verify with the caller locked and returns the updated profile.
@@ -98,7 +98,7 @@ func (s *Service) confirmCode(ctx context.Context, principal auth.Principal, raw
 	if err != nil {
 		return api.Me{}, err
 	}
-	err = s.options.Auth.RunTransaction(ctx, func(tx *auth.Tx) error {
+	err = s.Auth.RunTransaction(ctx, func(tx *auth.Tx) error {
 		user, err := auth.LockCaller(tx, principal)
 		if err != nil {
 			return err

@@ -32,7 +32,7 @@ func confirmVerification(user *testutil.User, code string) *testutil.Response {
 }
 
 func TestCodeVerifiesTheMobile(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	owner.Post("/me/mobile/verification", nil).RequireStatus(http.StatusOK)
 
 	actual := testutil.Decode[api.Me](confirmVerification(owner, env.Mail.GetLastCode(owner.Mobile)), http.StatusOK)
@@ -41,7 +41,7 @@ func TestCodeVerifiesTheMobile(t *testing.T) {
 }
 
 func TestRefusedCodesLeaveTheUserSignedIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	confirmVerification(owner, "123456").RequireError(http.StatusUnprocessableEntity, api.ErrorCodeOTPExpired)
 	owner.Post("/me/mobile/verification", nil).RequireStatus(http.StatusOK)
 
@@ -53,7 +53,7 @@ func TestRefusedCodesLeaveTheUserSignedIn(t *testing.T) {
 }
 
 func TestOwnersMobileChangeAppliesToTheBusiness(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := changeMobile(env, owner)
 
@@ -63,13 +63,13 @@ func TestOwnersMobileChangeAppliesToTheBusiness(t *testing.T) {
 }
 
 func TestCashiersMobileChangeLeavesTheBusiness(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	assert.Equal(t, owner.Mobile, changeMobile(env, env.InviteCashier(owner)).Business.Mobile)
 }
 
 func TestMobileChangeIsReportedToThePreviousNumber(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	changeMobile(env, owner)
 	env.RunJob(notice.DeliveryJobName)
@@ -80,7 +80,7 @@ func TestMobileChangeIsReportedToThePreviousNumber(t *testing.T) {
 }
 
 func TestMobileChangeNeedsThePasswordAndThePIN(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	startMobileChange(owner, newMobile, "wrong-2026", testutil.PIN).RequireFieldError("password", api.FieldErrorCodeWrongPassword)
 	startMobileChange(owner, newMobile, testutil.Password, wrongPIN).RequireFieldError("pin", api.FieldErrorCodeWrongPIN)
@@ -89,20 +89,20 @@ func TestMobileChangeNeedsThePasswordAndThePIN(t *testing.T) {
 }
 
 func TestCurrentMobileIsRefusedAsUnchanged(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	startMobileChange(owner, "0"+owner.Mobile, testutil.Password, testutil.PIN).RequireFieldError("mobile", api.FieldErrorCodeUnchanged)
 }
 
 func TestCodeForOneNumberIsNotReusedForAnother(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	startMobileChange(owner, newMobile, testutil.Password, testutil.PIN).RequireStatus(http.StatusOK)
 
 	startMobileChange(owner, "9000000001", testutil.Password, testutil.PIN).RequireError(http.StatusTooManyRequests, api.ErrorCodeOTPResendTooSoon)
 }
 
 func TestMobileChangeVoidsCodesSentToThePreviousNumber(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	owner.Post("/me/mobile/verification", nil).RequireStatus(http.StatusOK)
 
 	changeMobile(env, owner)

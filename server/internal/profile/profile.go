@@ -18,8 +18,8 @@ import (
 	"bohni/server/internal/otp"
 )
 
-// Options holds the dependencies of a Service.
-type Options struct {
+// Service manages profiles.
+type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
 	Auth      *auth.Service
@@ -31,20 +31,10 @@ type Options struct {
 	TriggerVPASubmission func()
 }
 
-// Service manages profiles.
-type Service struct {
-	options Options
-}
-
-// NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{options: options}
-}
-
 // GetMe returns the caller and their business.
 func (s *Service) GetMe(ctx context.Context, principal auth.Principal) (api.Me, error) {
-	db := s.options.DB.WithContext(ctx)
-	user, err := auth.DescribeUser(db, principal.UserID, s.options.Clock.Now())
+	db := s.DB.WithContext(ctx)
+	user, err := auth.DescribeUser(db, principal.UserID, s.Clock.Now())
 	if err != nil {
 		return api.Me{}, err
 	}
@@ -52,7 +42,7 @@ func (s *Service) GetMe(ctx context.Context, principal auth.Principal) (api.Me, 
 	if err != nil {
 		return api.Me{}, err
 	}
-	return api.Me{User: user, Business: current.ToAPI(s.options.PublicURL)}, nil
+	return api.Me{User: user, Business: current.ToAPI(s.PublicURL)}, nil
 }
 
 // ChangeDisplayName sets the name that payers see.
@@ -76,7 +66,7 @@ func (s *Service) ChangeVPA(ctx context.Context, principal auth.Principal, reque
 	if err := form.ToError(); err != nil {
 		return api.Business{}, err
 	}
-	if err := s.options.Auth.ConfirmPIN(ctx, principal, "pin", pin); err != nil {
+	if err := s.Auth.ConfirmPIN(ctx, principal, "pin", pin); err != nil {
 		return api.Business{}, err
 	}
 	changed, err := s.changeBusiness(ctx, principal, func(tx *gorm.DB, current *business.Business) error {
@@ -89,20 +79,20 @@ func (s *Service) ChangeVPA(ctx context.Context, principal auth.Principal, reque
 		if err := current.Update(tx, business.VPAColumns...); err != nil {
 			return err
 		}
-		return s.options.Notices.Queue(tx, current.Mobile, fmt.Sprintf("The UPI ID of your Bohni account was changed to %s.", vpa))
+		return s.Notices.QueueNotice(tx, current.Mobile, fmt.Sprintf("The UPI ID of your Bohni account was changed to %s.", vpa))
 	})
 	if err != nil {
 		return api.Business{}, err
 	}
-	s.options.TriggerVPASubmission()
-	s.options.Notices.StartDelivery()
+	s.TriggerVPASubmission()
+	s.Notices.TriggerDelivery()
 	return changed, nil
 }
 
 // changeBusiness applies change to the caller's locked business and publishes the result.
 func (s *Service) changeBusiness(ctx context.Context, principal auth.Principal, change func(tx *gorm.DB, current *business.Business) error) (api.Business, error) {
 	var current business.Business
-	err := s.options.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if current, err = business.Lock(tx, principal.BusinessID); err != nil {
 			return err
 		}
@@ -111,6 +101,6 @@ func (s *Service) changeBusiness(ctx context.Context, principal auth.Principal, 
 	if err != nil {
 		return api.Business{}, err
 	}
-	s.options.Publisher.Publish(current.NewUpdatedEvent(s.options.PublicURL))
-	return current.ToAPI(s.options.PublicURL), nil
+	s.Publisher.Publish(current.NewUpdatedEvent(s.PublicURL))
+	return current.ToAPI(s.PublicURL), nil
 }

@@ -21,7 +21,7 @@ func changeVPA(owner *testutil.User, vpa, pin string) *testutil.Response {
 }
 
 func TestNewDisplayNameReachesTheStaticQROfEveryUser(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	socket := env.InviteCashier(owner).OpenSocket()
 	env.DrainEvents(socket, owner.BusinessID)
 
@@ -33,13 +33,13 @@ func TestNewDisplayNameReachesTheStaticQROfEveryUser(t *testing.T) {
 }
 
 func TestBlankDisplayNameIsRefused(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Patch("/business", api.UpdateBusinessRequest{DisplayName: "\u200b "}).RequireFieldError("displayName", api.FieldErrorCodeRequired)
 }
 
 func TestChangedVPAIsSentForVerification(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := testutil.Decode[api.Business](changeVPA(owner, " Second@OKBank ", testutil.PIN), http.StatusOK)
 	env.RunJob(vpa.SubmitJobName)
@@ -50,7 +50,7 @@ func TestChangedVPAIsSentForVerification(t *testing.T) {
 }
 
 func TestVPAChangeIsReportedToTheOwner(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.StartJobs()
 
 	changeVPA(owner, newVPA, testutil.PIN).RequireStatus(http.StatusOK)
@@ -60,7 +60,7 @@ func TestVPAChangeIsReportedToTheOwner(t *testing.T) {
 }
 
 func TestVPAChangeNeedsThePIN(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	changeVPA(owner, newVPA, wrongPIN).RequireFieldError("pin", api.FieldErrorCodeWrongPIN)
 
@@ -68,19 +68,19 @@ func TestVPAChangeNeedsThePIN(t *testing.T) {
 }
 
 func TestVPAOfAnotherBusinessIsRefused(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	changeVPA(owner, env.RegisterMerchant().VPA, testutil.PIN).RequireFieldError("vpa", api.FieldErrorCodeVPATaken)
 }
 
 func TestCurrentVPAIsRefusedAsUnchanged(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	changeVPA(owner, owner.VPA, testutil.PIN).RequireFieldError("vpa", api.FieldErrorCodeUnchanged)
 }
 
 func TestPreviousVPAIsVerifiedAtOnce(t *testing.T) {
-	_, owner := testutil.StartWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	changeVPA(owner, newVPA, testutil.PIN).RequireStatus(http.StatusOK)
 
 	actual := testutil.Decode[api.Business](changeVPA(owner, owner.VPA, testutil.PIN), http.StatusOK)
@@ -89,7 +89,7 @@ func TestPreviousVPAIsVerifiedAtOnce(t *testing.T) {
 }
 
 func TestFailedVPACanBeSubmittedAgain(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	changeVPA(owner, newVPA, testutil.PIN).RequireStatus(http.StatusOK)
 	env.RunJob(vpa.SubmitJobName)
 	failure := testutil.Object{"businessId": owner.BusinessID, "vpa": newVPA, "status": "failed", "reason": "Name mismatch"}

@@ -27,9 +27,9 @@ var (
 	errDeactivated     = apperror.New(api.ErrorCodeRequestConflict, "the cashier is deactivated")
 )
 
-// Invite creates a cashier and sends their invitation code. Repeating a pending
+// InviteCashier creates a cashier and sends their invitation code. Repeating a pending
 // invitation returns the same cashier, so a request can be retried.
-func (s *Service) Invite(ctx context.Context, principal auth.Principal, request api.InviteStaffRequest) (api.User, error) {
+func (s *Service) InviteCashier(ctx context.Context, principal auth.Principal, request api.InviteStaffRequest) (api.User, error) {
 	form := input.NewForm()
 	invited := auth.User{
 		ID:         uuid.New(),
@@ -50,7 +50,7 @@ func (s *Service) Invite(ctx context.Context, principal auth.Principal, request 
 
 	invitation := auth.NewInvitation(cashier)
 	invitation.AllowReuse = true
-	if _, err := s.otps.Send(ctx, invitation); err != nil {
+	if _, err := s.otps.SendCode(ctx, invitation); err != nil {
 		// The owner is told that the invitation failed, so it must leave no
 		// cashier behind. A user who was there before is not the new row.
 		removal := s.db.WithContext(context.WithoutCancel(ctx)).Where("password_hash IS NULL").Delete(&invited)
@@ -68,7 +68,7 @@ func (s *Service) ResendInvitation(ctx context.Context, principal auth.Principal
 	if err := checkInvitationPending(principal, cashier); err != nil {
 		return err
 	}
-	_, err = s.otps.Send(ctx, auth.NewInvitation(cashier))
+	_, err = s.otps.SendCode(ctx, auth.NewInvitation(cashier))
 	return err
 }
 
@@ -101,7 +101,7 @@ func (s *Service) findOrCreateCashier(ctx context.Context, principal auth.Princi
 }
 
 func checkInvitationPending(principal auth.Principal, user auth.User) error {
-	if err := checkEmployed(principal, user); err != nil {
+	if err := checkOwnCashier(principal, user); err != nil {
 		return err
 	}
 	switch {

@@ -33,7 +33,7 @@ func acceptInvitation(env *testutil.Env, code string) *testutil.Response {
 }
 
 func TestInvitationNamesTheUsername(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	inviteCashier(owner)
 
@@ -41,7 +41,7 @@ func TestInvitationNamesTheUsername(t *testing.T) {
 }
 
 func TestInvitedCashierJoinsWithinADay(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 	env.Clock.Advance(24*time.Hour - time.Second)
 	env.RunJob(auth.CleanupJobName)
@@ -55,7 +55,7 @@ func TestInvitedCashierJoinsWithinADay(t *testing.T) {
 }
 
 func TestInvitationExpiresAfterADay(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 	env.Clock.Advance(24 * time.Hour)
 
@@ -63,7 +63,7 @@ func TestInvitationExpiresAfterADay(t *testing.T) {
 }
 
 func TestInvitationWorksOnce(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 	code := env.Mail.GetLastCode(mobile)
 
@@ -73,7 +73,7 @@ func TestInvitationWorksOnce(t *testing.T) {
 }
 
 func TestParallelInvitationGuessesGetThreeTries(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 	wrongCode := env.GetWrongCode(mobile)
 
@@ -83,7 +83,7 @@ func TestParallelInvitationGuessesGetThreeTries(t *testing.T) {
 }
 
 func TestResentInvitationReplacesAnExhaustedCode(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := inviteCashier(owner)
 	for range otp.MaxAttempts {
 		acceptInvitation(env, env.GetWrongCode(mobile))
@@ -96,20 +96,20 @@ func TestResentInvitationReplacesAnExhaustedCode(t *testing.T) {
 }
 
 func TestInvitationIsNotResentToAJoinedCashier(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	postAction(owner, env.InviteCashier(owner).ID, "invitation").RequireError(http.StatusConflict, api.ErrorCodeAlreadyJoined)
 }
 
 func TestInvitedCashierCannotSignInBeforeJoining(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 
 	env.LogIn(username, testutil.Password, "counter").RequireError(http.StatusUnauthorized, api.ErrorCodeWrongCredentials)
 }
 
 func TestRetriedInvitationReturnsTheSameCashier(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := inviteCashier(owner)
 
 	assert.Equal(t, expected, inviteCashier(owner))
@@ -117,14 +117,14 @@ func TestRetriedInvitationReturnsTheSameCashier(t *testing.T) {
 }
 
 func TestUsernameInvitedByAnotherBusinessIsTaken(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(env.RegisterMerchant())
 
 	sendInvitation(owner).RequireFieldError("username", api.FieldErrorCodeUsernameTaken)
 }
 
 func TestUndeliveredInvitationLeavesNoCashier(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Mail.SetFailing(true)
 
 	sendInvitation(owner).RequireError(http.StatusServiceUnavailable, api.ErrorCodeOTPDeliveryFailed)
@@ -133,7 +133,7 @@ func TestUndeliveredInvitationLeavesNoCashier(t *testing.T) {
 }
 
 func TestUndeliveredRepeatKeepsTheCashier(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(owner)
 	env.Clock.Advance(otp.ResendDelay)
 	env.Mail.SetFailing(true)
@@ -144,7 +144,7 @@ func TestUndeliveredRepeatKeepsTheCashier(t *testing.T) {
 }
 
 func TestInvitationsAreLimitedPerDay(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	for index := range staff.MaxInvitationsPerDay {
 		owner.Post("/staff", api.InviteStaffRequest{Username: fmt.Sprintf("cashier%d", index), Mobile: mobile}).RequireStatus(http.StatusCreated)
 	}

@@ -29,8 +29,8 @@ func NewService(db *gorm.DB, timeSource clock.Clock, authService *auth.Service, 
 	return &Service{db: db, clock: timeSource, auth: authService, otps: otps}
 }
 
-// List returns a page of cashiers, newest first.
-func (s *Service) List(ctx context.Context, principal auth.Principal, request database.PageRequest) (api.UserList, error) {
+// ListCashiers returns a page of cashiers, newest first.
+func (s *Service) ListCashiers(ctx context.Context, principal auth.Principal, request database.PageRequest) (api.UserList, error) {
 	db := s.db.WithContext(ctx)
 	query := selectCashiers(db, principal).Where("deleted_at IS NULL")
 	page, err := database.FindPage(query, request, func(user auth.User) database.Cursor {
@@ -43,13 +43,13 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, request da
 	return api.UserList{Items: items, NextCursor: page.NextCursor}, err
 }
 
-// Deactivate refuses the cashier's sign-in and ends their sessions, device trust and invitation.
-func (s *Service) Deactivate(ctx context.Context, principal auth.Principal, cashierID uuid.UUID) (api.User, error) {
+// DeactivateCashier refuses the cashier's sign-in and ends their sessions, device trust and invitation.
+func (s *Service) DeactivateCashier(ctx context.Context, principal auth.Principal, cashierID uuid.UUID) (api.User, error) {
 	return s.setActive(ctx, principal, cashierID, false)
 }
 
-// Reactivate lets the cashier sign in again with their password and an OTP.
-func (s *Service) Reactivate(ctx context.Context, principal auth.Principal, cashierID uuid.UUID) (api.User, error) {
+// ReactivateCashier lets the cashier sign in again with their password and an OTP.
+func (s *Service) ReactivateCashier(ctx context.Context, principal auth.Principal, cashierID uuid.UUID) (api.User, error) {
 	return s.setActive(ctx, principal, cashierID, true)
 }
 
@@ -59,7 +59,7 @@ func (s *Service) setActive(ctx context.Context, principal auth.Principal, cashi
 		if err != nil {
 			return err
 		}
-		if err := checkEmployed(principal, cashier); err != nil {
+		if err := checkOwnCashier(principal, cashier); err != nil {
 			return err
 		}
 		if !isActive {
@@ -79,8 +79,8 @@ func selectCashiers(db *gorm.DB, principal auth.Principal) *gorm.DB {
 	return db.Model(&auth.User{}).Where("business_id = ? AND role = ?", principal.BusinessID, api.RoleCashier)
 }
 
-// checkEmployed answers for another business's user as for a missing one.
-func checkEmployed(principal auth.Principal, user auth.User) error {
+// checkOwnCashier answers for another business's user as for a missing one.
+func checkOwnCashier(principal auth.Principal, user auth.User) error {
 	if user.BusinessID != principal.BusinessID || user.Role != api.RoleCashier {
 		return apperror.NewNotFound("user")
 	}

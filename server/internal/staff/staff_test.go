@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
+	"bohni/server/internal/live"
 	"bohni/server/internal/testutil"
 )
 
@@ -21,7 +22,7 @@ func listStaff(owner *testutil.User, query string) api.UserList {
 }
 
 func TestStaffListPagesTheBusinessesCashiersNewestFirst(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	joined := env.InviteCashier(owner).GetMe().User
 	invited := inviteCashier(owner)
 	env.InviteCashier(env.RegisterMerchant())
@@ -35,7 +36,7 @@ func TestStaffListPagesTheBusinessesCashiersNewestFirst(t *testing.T) {
 }
 
 func TestDeactivationEndsTheCashiersSessionAndSocket(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	socket := cashier.OpenSocket()
 
@@ -43,11 +44,11 @@ func TestDeactivationEndsTheCashiersSessionAndSocket(t *testing.T) {
 
 	assert.False(t, actual.Active)
 	cashier.RequireSignedOut()
-	assert.Equal(t, testutil.SessionEndedCloseCode, socket.WaitForClose())
+	assert.Equal(t, live.CloseSessionEnded, socket.WaitForClose())
 }
 
 func TestDeactivatedCashierCannotStartOrFinishASignIn(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	step := env.StartSignIn(cashier, cashier.DeviceID)
 
@@ -59,7 +60,7 @@ func TestDeactivatedCashierCannotStartOrFinishASignIn(t *testing.T) {
 }
 
 func TestReactivatedCashierNeedsANewSignInWithTheOTP(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	postAction(owner, cashier.ID, "deactivate").RequireStatus(http.StatusOK)
 
@@ -70,7 +71,7 @@ func TestReactivatedCashierNeedsANewSignInWithTheOTP(t *testing.T) {
 }
 
 func TestDeactivationVoidsTheInvitationButNotItsQuota(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	invited := inviteCashier(owner)
 
 	postAction(owner, invited.ID, "deactivate").RequireStatus(http.StatusOK)
@@ -81,7 +82,7 @@ func TestDeactivationVoidsTheInvitationButNotItsQuota(t *testing.T) {
 }
 
 func TestOnlyTheBusinessesOwnCashiersCanBeManaged(t *testing.T) {
-	env, owner := testutil.StartWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	otherCashier := inviteCashier(env.RegisterMerchant())
 
 	for _, userID := range []uuid.UUID{owner.ID, otherCashier.ID, uuid.Nil} {

@@ -116,13 +116,12 @@ func (u *User) CreateCollection(amountPaise int64) api.CollectionRequest {
 // the id of its transaction.
 func (e *Env) Pay(user *User, amountPaise int64) uuid.UUID {
 	e.t.Helper()
-	upiRef := NewUPIRef()
-	e.PostAsProvider("/internal/payment-confirmations", Object{
-		"status": "success", "upiRef": upiRef, "amountPaise": amountPaise, "payeeVpa": user.VPA, "payerVpa": "customer@okbank",
-	}).RequireStatus(http.StatusOK)
+	payment := NewStaticPayment(user.VPA, amountPaise)
+	payment["payerVpa"] = "customer@okbank"
+	e.PostAsProvider(ConfirmationPath, payment).RequireStatus(http.StatusOK)
 
 	var row struct{ ID uuid.UUID }
-	require.NoError(e.t, e.DB.Table("transactions").Where("business_id = ? AND upi_ref = ?", user.BusinessID, upiRef).Take(&row).Error)
+	require.NoError(e.t, e.DB.Table("transactions").Where("business_id = ? AND upi_ref = ?", user.BusinessID, payment["upiRef"]).Take(&row).Error)
 	return row.ID
 }
 
@@ -146,7 +145,7 @@ func (e *Env) Suspend(user *User) {
 func (e *Env) loadUser(session api.Session, deviceID string) *User {
 	e.t.Helper()
 	client := e.NewClient(session.SessionToken)
-	me := Decode[api.Me](client.Get("/me"), http.StatusOK)
+	me := client.GetMe()
 	return &User{
 		Client:     client,
 		ID:         me.User.ID,

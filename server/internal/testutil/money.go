@@ -47,7 +47,7 @@ func (e *Env) PayNewRequest(collector *User, payment RequestPayment) uuid.UUID {
 	collector.Post("/collections", Object{
 		"requestId": requestID, "kind": "dynamic", "amountPaise": cmp.Or(payment.AmountPaise, 99_99), "note": payment.Note,
 	}).RequireStatus(http.StatusOK)
-	e.PostAsProvider("/internal/payment-confirmations", Object{
+	e.PostAsProvider(ConfirmationPath, Object{
 		"requestId": requestID,
 		"upiRef":    cmp.Or(payment.UPIRef, NewUPIRef()),
 		"status":    cmp.Or(payment.Status, api.TransactionStatusSuccess),

@@ -1,18 +1,10 @@
 package testutil
 
 import (
-	"encoding/json"
 	"net/http"
-	"sync"
-	"testing"
-
-	"github.com/stretchr/testify/require"
 
 	"bohni/server/api"
 )
-
-// SessionEndedCloseCode closes the socket of a session that has ended.
-const SessionEndedCloseCode = 4401
 
 // OutcomeSuccess is the key under which CountOutcomes counts 2xx responses.
 const OutcomeSuccess api.ErrorCode = "success"
@@ -62,29 +54,11 @@ func (e *Env) GetWrongCode(mobile string) string {
 // responses by error code.
 func (e *Env) CountOutcomes(requestCount int, send func() *Response) map[api.ErrorCode]int {
 	e.t.Helper()
-	responses := make([]*Response, requestCount)
-	var requests sync.WaitGroup
-	for index := range responses {
-		requests.Go(func() { responses[index] = send() })
-	}
-	requests.Wait()
-
-	counts := map[api.ErrorCode]int{}
-	for _, response := range responses {
-		require.NotNil(e.t, response)
-		outcome := api.Error{Code: OutcomeSuccess}
-		if response.Status >= http.StatusBadRequest {
-			require.NoError(e.t, json.Unmarshal(response.Body, &outcome))
+	return CountConcurrentResults(requestCount, func(int) api.ErrorCode {
+		response := send()
+		if response.Status < http.StatusBadRequest {
+			return OutcomeSuccess
 		}
-		counts[outcome.Code]++
-	}
-	return counts
-}
-
-// StartWithOwner marks the test as parallel and returns a running instance with one merchant.
-func StartWithOwner(t *testing.T) (*Env, *User) {
-	t.Helper()
-	t.Parallel()
-	env := Start(t)
-	return env, env.RegisterMerchant()
+		return Decode[api.Error](response, response.Status).Code
+	})
 }

@@ -42,8 +42,8 @@ type Service struct {
 	Provider  *provider.Client
 	Publisher *live.Publisher
 	PublicURL config.BaseURL
-	// StartCredit triggers the job that credits the payments that waited for a verification.
-	StartCredit func()
+	// TriggerCreditJob requests a run of the job that credits the payments that waited for a verification.
+	TriggerCreditJob func()
 }
 
 // RecordVerification applies the provider's result. A VPA that the business has
@@ -73,17 +73,17 @@ func (s *Service) RecordVerification(ctx context.Context, verification api.VPAVe
 			return nil
 		}
 		subject.VPAStatus, subject.VPAFailureReason = status, reason
-		return tx.Select("vpa_status", "vpa_failure_reason").Updates(&subject).Error
+		return subject.Update(tx, "vpa_status", "vpa_failure_reason")
 	})
 	if err != nil {
 		return "", fmt.Errorf("record the VPA verification of business %s: %w", verification.BusinessID, err)
 	}
 
 	if isClaimed {
-		s.StartCredit()
+		s.TriggerCreditJob()
 	}
 	if isChanged {
-		s.Publisher.Publish(live.Event{BusinessID: subject.ID, Type: live.BusinessUpdated, Data: subject.ToAPI(string(s.PublicURL))})
+		s.Publisher.Publish(subject.NewUpdatedEvent(string(s.PublicURL)))
 	}
 	if isClaimed || isChanged {
 		return api.ProviderOutcomeApplied, nil

@@ -25,7 +25,7 @@ func reportResult(env *testutil.Env, owner *testutil.User, address, status strin
 }
 
 func getBusiness(owner *testutil.User) api.Business {
-	return testutil.Decode[api.Me](owner.Get("/me"), http.StatusOK).Business
+	return owner.GetMe().Business
 }
 
 func changeVPA(owner *testutil.User, address string) {

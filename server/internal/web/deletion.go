@@ -67,7 +67,7 @@ func (p *Pages) submitDeletionStep(c *gin.Context) {
 }
 
 func (p *Pages) checkPassword(c *gin.Context, form deletionForm) {
-	step, err := p.Deletion.Start(c.Request.Context(), form.Username, form.Password)
+	step, err := p.Deletion.StartDeletion(c.Request.Context(), form.Username, form.Password)
 	if err != nil {
 		p.renderRefusal(c, "deletion_password", form, err)
 		return
@@ -101,7 +101,7 @@ func (p *Pages) checkOTP(c *gin.Context, form deletionForm) {
 
 func (p *Pages) confirmDeletion(c *gin.Context, form deletionForm) {
 	var err error
-	if form.Summary, err = p.Deletion.Confirm(c.Request.Context(), form.Token); err != nil {
+	if form.Summary, err = p.Deletion.ConfirmDeletion(c.Request.Context(), form.Token); err != nil {
 		p.renderRefusal(c, "deletion_password", form, err)
 		return
 	}

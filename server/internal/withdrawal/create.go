@@ -23,9 +23,9 @@ const MinAmountPaise = 100_00
 
 var errRequestConflict = apperror.New(api.ErrorCodeRequestConflict, "requestId was already used for another withdrawal")
 
-// Create holds the amount, records a pending debit and queues the payout. A
+// CreateWithdrawal holds the amount, records a pending debit and queues the payout. A
 // repeat of request returns the existing withdrawal and changes nothing.
-func (s *Service) Create(ctx context.Context, owner auth.Principal, request api.CreateWithdrawalRequest) (api.Withdrawal, error) {
+func (s *Service) CreateWithdrawal(ctx context.Context, owner auth.Principal, request api.CreateWithdrawalRequest) (api.Withdrawal, error) {
 	form := input.NewForm()
 	requestID, code := input.ParseRequestID(request.RequestID)
 	form.Add("requestId", code)

@@ -38,7 +38,7 @@ func (s *Service) CreateFinalPayout(ctx context.Context, businessID uuid.UUID) (
 			return err
 		}
 		details := map[string]any{"withdrawalId": withdrawal.ID, "amountPaise": withdrawal.AmountPaise}
-		return audit.Record(tx, audit.Entry{Action: "business.payout", Subject: businessID.String(), Details: details})
+		return audit.Record(tx, audit.Entry{Action: "business payout", Subject: businessID.String(), Details: details})
 	})
 	return withdrawal.ToAPI(), err
 }

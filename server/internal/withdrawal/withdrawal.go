@@ -19,8 +19,8 @@ import (
 	"bohni/server/internal/provider"
 )
 
-// Options holds the dependencies of a Service. SettleReview needs only DB, Clock and Publisher.
-type Options struct {
+// Service manages withdrawals. SettleReview needs only DB, Clock and Publisher.
+type Service struct {
 	DB        *gorm.DB
 	Clock     clock.Clock
 	Publisher *live.Publisher
@@ -31,18 +31,8 @@ type Options struct {
 	TriggerSendJob func()
 }
 
-// Service manages withdrawals.
-type Service struct {
-	Options
-}
-
-// NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{options}
-}
-
-// Get returns the withdrawal with id, or not_found unless it belongs to businessID.
-func (s *Service) Get(ctx context.Context, businessID, id uuid.UUID) (api.Withdrawal, error) {
+// GetWithdrawal returns the withdrawal with id, or not_found unless it belongs to businessID.
+func (s *Service) GetWithdrawal(ctx context.Context, businessID, id uuid.UUID) (api.Withdrawal, error) {
 	withdrawal, err := findWithdrawal(s.DB.WithContext(ctx).Where("withdrawals.business_id = ?", businessID), id)
 	if err != nil {
 		return api.Withdrawal{}, err
@@ -50,8 +40,8 @@ func (s *Service) Get(ctx context.Context, businessID, id uuid.UUID) (api.Withdr
 	return withdrawal.ToAPI(), nil
 }
 
-// List returns one page of the withdrawals of businessID, newest first.
-func (s *Service) List(ctx context.Context, businessID uuid.UUID, request database.PageRequest) (api.WithdrawalList, error) {
+// ListWithdrawals returns one page of the withdrawals of businessID, newest first.
+func (s *Service) ListWithdrawals(ctx context.Context, businessID uuid.UUID, request database.PageRequest) (api.WithdrawalList, error) {
 	query := s.DB.WithContext(ctx).Joins("BankAccount").Where("withdrawals.business_id = ?", businessID)
 	rows, err := database.FindPage(query, request, func(withdrawal *Withdrawal) database.Cursor {
 		return database.Cursor{CreatedAt: withdrawal.CreatedAt, ID: withdrawal.ID}
