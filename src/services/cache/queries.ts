@@ -4,11 +4,17 @@ import {
   replaceEqualDeep,
 } from '@tanstack/react-query';
 import type { QueryKey } from '@tanstack/react-query';
-import type { CollectionRequest, Page, Wallet } from '../../types';
+import type {
+  CollectionRequest,
+  LedgerEntry,
+  Page,
+  Transaction,
+  Wallet,
+} from '../../types';
 import type { ApiClient } from '../api/apiClient';
+import { shareRowsById } from './pages';
 import { queryKeys } from './queryKeys';
 import type { DayRange, TransactionFilters } from './queryKeys';
-import { shareRowsById } from './transactionPages';
 
 const MINUTE_MS = 60_000;
 // For data that many components read and that live events keep current.
@@ -17,6 +23,11 @@ const sharedData = { staleTime: MINUTE_MS };
 const shortLived = { gcTime: 30 * MINUTE_MS };
 /** Keeps a query out of the stored cache. */
 const memoryOnly = { gcTime: 5 * MINUTE_MS, meta: { isMemoryOnly: true } };
+
+const shareTransactions = shareRowsById<Transaction>((row) => row.id);
+const shareLedgerEntries = shareRowsById<LedgerEntry>(
+  (row) => row.transactionId
+);
 
 function createPagedQuery<Item>(
   queryKey: QueryKey,
@@ -28,7 +39,7 @@ function createPagedQuery<Item>(
   return infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
-      fetchPage(pageParam ?? undefined, signal),
+      fetchPage(pageParam || undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -73,10 +84,12 @@ export function createQueries(api: ApiClient) {
         structuralSharing: keepNewest<Wallet>((wallet) => wallet.version),
         ...sharedData,
       }),
-    ledger: () =>
-      createPagedQuery(queryKeys.ledger, (cursor, signal) =>
+    ledger: () => ({
+      ...createPagedQuery(queryKeys.ledger, (cursor, signal) =>
         api.get('/ledger', { query: { cursor }, signal })
       ),
+      structuralSharing: shareLedgerEntries,
+    }),
     openCollections: () =>
       createPagedQuery(queryKeys.openCollections, (cursor, signal) =>
         api.get('/collections', { query: { cursor }, signal })
@@ -95,7 +108,7 @@ export function createQueries(api: ApiClient) {
       ...createPagedQuery(queryKeys.transactions(filters), (cursor, signal) =>
         api.get('/transactions', { query: { ...filters, cursor }, signal })
       ),
-      structuralSharing: shareRowsById,
+      structuralSharing: shareTransactions,
       ...(filters.search ? memoryOnly : {}),
     }),
     transaction: (id: string) =>
@@ -109,6 +122,7 @@ export function createQueries(api: ApiClient) {
       queryOptions({
         queryKey: queryKeys.totals(range),
         queryFn: ({ signal }) => api.get('/totals', { query: range, signal }),
+        ...sharedData,
       }),
     bankAccounts: () =>
       queryOptions({
@@ -145,5 +159,3 @@ export function createQueries(api: ApiClient) {
       }),
   };
 }
-
-export type Queries = ReturnType<typeof createQueries>;

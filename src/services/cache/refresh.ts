@@ -1,5 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { isPagedData, truncatePages } from './pages';
+import { updateQuery } from './updateQuery';
 
 const MAX_REFETCHED_ITEM_COUNT = 300;
 
@@ -11,13 +12,10 @@ export function refreshQueries(
   queryClient: QueryClient,
   queryKey?: QueryKey
 ): Promise<void> {
-  for (const [key, data] of queryClient.getQueriesData({ queryKey })) {
-    const truncated = isPagedData(data)
-      ? truncatePages(data, MAX_REFETCHED_ITEM_COUNT)
-      : data;
-    if (truncated !== data) {
-      queryClient.setQueryData(key, truncated);
-    }
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    updateQuery(queryClient, query.queryKey, (data) =>
+      isPagedData(data) ? truncatePages(data, MAX_REFETCHED_ITEM_COUNT) : data
+    );
   }
   return queryClient.invalidateQueries({ queryKey });
 }

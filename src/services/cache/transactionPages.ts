@@ -2,7 +2,6 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Transaction } from '../../types';
 import { toDay } from '../../utils';
-import { flattenPages, isPagedData } from './pages';
 import type { PagedData } from './pages';
 import { queryKeys } from './queryKeys';
 import type { TransactionFilters } from './queryKeys';
@@ -53,15 +52,26 @@ function splicePage(
   return { ...data, pages };
 }
 
+// Date.parse drops the microseconds.
+function parseSecondFraction(timestamp: string): number {
+  return Number(/\.\d+/.exec(timestamp)?.[0] ?? 0);
+}
+
+/** The server's order. Payments that share a commit share a timestamp, and a cursor can fall between them. */
+function isOlder(first: Transaction, second: Transaction): boolean {
+  const difference =
+    Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+    parseSecondFraction(first.createdAt) -
+      parseSecondFraction(second.createdAt);
+  return difference === 0 ? first.id < second.id : difference < 0;
+}
+
 function insertByTime(
   data: TransactionPages,
   transaction: Transaction
 ): TransactionPages {
-  const createdAt = Date.parse(transaction.createdAt);
   for (const [pageIndex, page] of data.pages.entries()) {
-    const index = page.items.findIndex(
-      (item) => Date.parse(item.createdAt) <= createdAt
-    );
+    const index = page.items.findIndex((item) => isOlder(item, transaction));
     if (index >= 0 || page.nextCursor === null) {
       return splicePage(
         data,
@@ -111,38 +121,12 @@ export function findListedTransaction(
   queryClient: QueryClient,
   id: string
 ): Transaction | undefined {
-  return queryClient
-    .getQueriesData<TransactionPages>({ queryKey: queryKeys.transactionLists })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((transaction) => transaction.id === id);
-}
-
-/**
- * The `structuralSharing` of transaction lists. The default compares rows by
- * position, so one new row at the top would copy every row below it.
- */
-export function shareRowsById(cached: unknown, incoming: unknown): unknown {
-  // TanStack Query also passes the result of an observer's `select` through here.
-  if (!isPagedData(cached) || !isPagedData(incoming)) {
-    return incoming;
-  }
-  const next = incoming as TransactionPages;
-  const previous = cached as TransactionPages;
-  const changedPages = previous.pages.filter(
-    (page, index) => page !== next.pages[index]
-  );
-  const previousRows = new Map(
-    changedPages.flatMap((page) => page.items).map((row) => [row.id, row])
-  );
-  const pages = next.pages.map((page, index) =>
-    page === previous.pages[index]
-      ? page
-      : {
-          ...page,
-          items: page.items.map((row) =>
-            replaceEqualDeep(previousRows.get(row.id), row)
-          ),
-        }
-  );
-  return { ...next, pages };
+  const lists = queryClient.getQueriesData<TransactionPages>({
+    queryKey: queryKeys.transactionLists,
+  });
+  const copies = lists
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items.find((item) => item.id === id) ?? []);
+  // A list that is not on screen can hold an earlier state.
+  return copies.length > 0 ? copies.reduce(mergeTransaction) : undefined;
 }

@@ -1,54 +1,13 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import axios from 'axios';
-import { FakeServer } from '../../testing/FakeServer';
+import { createCache } from '../../testing/createCache';
 import {
   buildCollection,
   buildPage,
   buildTransaction,
   buildWallet,
 } from '../../testing/fixtures';
-import type { Transaction } from '../../types';
-import { createApiClient } from '../api/apiClient';
-import { flattenPages } from '../cache/pages';
-import { createQueries } from '../cache/queries';
-import { createQueryClient } from '../cache/queryClient';
+import { queryKeys } from '../cache/queryKeys';
 import type { TransactionFilters } from '../cache/queryKeys';
-import { createCacheUpdater } from './cacheUpdater';
-
-function createCache() {
-  const server = new FakeServer();
-  axios.defaults.adapter = server.adapter;
-  const api = createApiClient({
-    baseUrl: '',
-    getToken: () => null,
-    onSessionEnded: jest.fn(),
-    onUnreachable: jest.fn(),
-  });
-  const queries = createQueries(api);
-  const queryClient = createQueryClient();
-  const { applyEvent } = createCacheUpdater(queryClient);
-
-  return {
-    server,
-    queries,
-    queryClient,
-    applyEvent,
-    pushTransaction: (data: Transaction) =>
-      applyEvent({ type: 'transaction.updated', data }),
-    loadList(
-      items: Transaction[],
-      filters: TransactionFilters = {},
-      nextCursor: string | null = null
-    ) {
-      server.on('get', '/transactions', buildPage(items, nextCursor));
-      return queryClient.fetchInfiniteQuery(queries.transactions(filters));
-    },
-    readList: (filters: TransactionFilters = {}) =>
-      flattenPages(
-        queryClient.getQueryData(queries.transactions(filters).queryKey)!
-      ),
-  };
-}
 
 const older = buildTransaction({ createdAt: '2027-01-09T05:00:00Z' });
 const newer = buildTransaction({ createdAt: '2027-01-10T05:00:00Z' });
@@ -116,6 +75,81 @@ test('an earlier state delivered late changes nothing', async () => {
   expect(cache.readList()).toMatchObject([{ status: 'success' }]);
 });
 
+test.each([
+  ['in the same batch', 0],
+  ['in a later batch', 1000],
+])('an earlier state %s does not enter a filtered list', async (_, delayMs) => {
+  const cache = createCache();
+  await cache.loadList([]);
+  await cache.loadList([], { status: 'pending' });
+  cache.pushTransaction(older);
+
+  cache.pushTransaction({ ...pendingWithdrawal, status: 'success' });
+  await jest.advanceTimersByTimeAsync(delayMs);
+  cache.pushTransaction(pendingWithdrawal);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(cache.readList({ status: 'pending' })).toEqual([]);
+});
+
+test.each([
+  ['its id', { id: 'a', createdAt: '2027-01-10T05:00:00.00025Z' }],
+  ['microseconds', { id: 'c', createdAt: '2027-01-10T05:00:00.0002Z' }],
+])(
+  'a row that follows the cursor by %s alone is not doubled',
+  async (_, fields) => {
+    const cache = createCache();
+    const lastRow = buildTransaction({
+      id: 'b',
+      createdAt: '2027-01-10T05:00:00.00025Z',
+    });
+    await cache.loadList([lastRow], {}, 'cursor');
+
+    cache.pushTransaction(buildTransaction(fields));
+
+    expect(cache.readList()).toEqual([lastRow]);
+  }
+);
+
+test("a live row does not make yesterday's list count as today's", async () => {
+  const cache = createCache();
+  await cache.loadList([older]);
+  const expected = Date.now();
+  jest.setSystemTime(expected + 24 * 60 * 60_000);
+
+  cache.pushTransaction(newer);
+
+  const actual = cache.queryClient.getQueryState(queryKeys.transactions({}));
+  expect(actual?.dataUpdatedAt).toBe(expected);
+});
+
+test('a burst of 20 payments reaches a list in two updates', async () => {
+  const cache = createCache();
+  await cache.loadList([]);
+
+  for (let index = 0; index < 20; index++) {
+    cache.pushTransaction(buildTransaction());
+  }
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(cache.readList()).toHaveLength(20);
+  const state = cache.queryClient.getQueryState(queryKeys.transactions({}));
+  // The load, the first payment, then the other 19.
+  expect(state?.dataUpdateCount).toBe(3);
+});
+
+test('live rows cannot grow a list without limit', async () => {
+  const cache = createCache();
+  await cache.loadList([]);
+
+  for (let index = 0; index < 1001; index++) {
+    cache.pushTransaction(buildTransaction());
+  }
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(cache.readList()).toHaveLength(300);
+});
+
 test('a transaction of a page that is not loaded is left for that page', async () => {
   const cache = createCache();
   await cache.loadList([newer], {}, 'cursor');
@@ -162,7 +196,7 @@ test('a paid request never returns to failed', async () => {
   ).toEqual(expected);
 });
 
-test('20 payments a second refetch the ledger once in 2 seconds', async () => {
+test('20 payments a second request the ledger once in 2 seconds', async () => {
   const { server, queries, queryClient, pushTransaction } = createCache();
   server.on('get', '/ledger', buildPage());
   new InfiniteQueryObserver(queryClient, queries.ledger()).subscribe(() => {});

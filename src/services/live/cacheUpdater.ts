@@ -1,6 +1,8 @@
 import { hashKey } from '@tanstack/react-query';
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type {
+  CollectionRequest,
+  LedgerEntry,
   LiveMessage,
   Me,
   Schemas,
@@ -8,26 +10,40 @@ import type {
   Wallet,
 } from '../../types';
 import { createThrottle } from '../../utils';
+import type { ApiClient } from '../api/apiClient';
+import { prependEntries } from '../cache/ledgerPages';
+import { MAX_FIRST_PAGE_SIZE } from '../cache/pages';
 import type { PagedData } from '../cache/pages';
 import { queryKeys } from '../cache/queryKeys';
 import type { TransactionFilters } from '../cache/queryKeys';
 import { refreshQueries } from '../cache/refresh';
-import { mergeTransaction, upsertTransaction } from '../cache/transactionPages';
+import {
+  findListedTransaction,
+  mergeTransaction,
+  upsertTransaction,
+} from '../cache/transactionPages';
+import { updateQueryAndResponse } from '../cache/updateQuery';
+import { createBatcher } from './batcher';
 
 const REFRESH_INTERVAL_MS = 2000;
-// Live rows collect in a list's first page; beyond this the list is loaded afresh.
-const MAX_FIRST_PAGE_SIZE = 1000;
+const BATCH_INTERVAL_MS = 500;
 
 export type LiveEvent = Exclude<LiveMessage, Schemas['LiveSignal']>;
 
-/** Applies every live event to the query cache, with a bounded number of refetches. */
-export function createCacheUpdater(queryClient: QueryClient) {
+/** Applies every live event to the query cache, with a bounded number of renders and requests. */
+export function createCacheUpdater(queryClient: QueryClient, api: ApiClient) {
   const queryCache = queryClient.getQueryCache();
   const staleKeys = new Map<string, QueryKey>();
   const refresh = createThrottle(() => {
     // One event marks several keys; they are refreshed together once it has been applied.
     void Promise.resolve().then(refreshStaleKeys);
   }, REFRESH_INTERVAL_MS);
+  const ledgerRefresh = createThrottle(loadNewEntries, REFRESH_INTERVAL_MS);
+  const transactionBatcher = createBatcher(
+    applyTransactions,
+    BATCH_INTERVAL_MS
+  );
+  const walletBatcher = createBatcher(applyWallets, BATCH_INTERVAL_MS);
 
   function refreshStaleKeys() {
     for (const [hash, queryKey] of [...staleKeys]) {
@@ -46,68 +62,88 @@ export function createCacheUpdater(queryClient: QueryClient) {
     refresh.run();
   }
 
-  /** Updates a query that has data, and again after a response in flight has overwritten it. */
-  function updateQuery<Data>(
-    query: Query | undefined,
-    update: (data: Data) => Data
-  ) {
-    if (!query) {
-      return;
-    }
-    const applyUpdate = () => {
-      const data = query.state.data as Data | undefined;
-      const updated = data && update(data);
-      if (updated !== data) {
-        queryClient.setQueryData(query.queryKey, updated);
-      }
-    };
-    applyUpdate();
-    if (query.state.fetchStatus === 'fetching') {
-      // A failed request overwrites nothing, and its query reports the error.
-      query.promise?.then(applyUpdate, () => undefined);
-    }
-  }
-
   function updateKey<Data>(queryKey: QueryKey, update: (data: Data) => Data) {
-    updateQuery(queryCache.find({ queryKey }), update);
+    updateQueryAndResponse(queryClient, queryKey, update);
   }
 
-  function applyTransaction(transaction: Transaction) {
-    updateKey<Transaction>(queryKeys.transaction(transaction.id), (cached) =>
-      mergeTransaction(cached, transaction)
-    );
-
-    for (const query of queryCache.findAll({
-      queryKey: queryKeys.transactionLists,
-    })) {
-      const filters = query.queryKey[1] as TransactionFilters;
-      updateQuery<PagedData<Transaction>>(query, (data) =>
-        upsertTransaction(data, transaction, filters)
+  /** A refetch would request every loaded page, and cut a long ledger while it is being read. */
+  function loadNewEntries() {
+    if (queryCache.find({ queryKey: queryKeys.ledger })?.isActive()) {
+      api.get('/ledger').then(
+        (latest) =>
+          updateKey<PagedData<LedgerEntry>>(queryKeys.ledger, (data) =>
+            prependEntries(data, latest)
+          ),
+        () => markStale(queryKeys.ledger)
       );
-      const firstPage = (query.state.data as PagedData<Transaction> | undefined)
-        ?.pages[0];
-      if (
-        filters.search ||
-        (firstPage?.items.length ?? 0) > MAX_FIRST_PAGE_SIZE
-      ) {
-        markStale(query.queryKey);
-      }
     }
-    if (transaction.status === 'success') {
-      markStale(queryKeys.ledger, queryKeys.allTotals);
+  }
+
+  /** A late event must not return a row to a filtered list that its newer state has left. */
+  function getLatestState(incoming: Transaction, batch: Transaction[]) {
+    if (incoming.status === 'success') {
+      return incoming;
     }
+    return batch
+      .filter(({ id }) => id === incoming.id)
+      .reduce(
+        mergeTransaction,
+        findListedTransaction(queryClient, incoming.id) ?? incoming
+      );
+  }
+
+  function updateList(queryKey: QueryKey, transactions: Transaction[]) {
+    const filters = queryKey[1] as TransactionFilters;
+    updateKey<PagedData<Transaction>>(queryKey, (data) =>
+      transactions.reduce(
+        (list, transaction) => upsertTransaction(list, transaction, filters),
+        data
+      )
+    );
+    const data = queryClient.getQueryData<PagedData<Transaction>>(queryKey);
+    const firstPageSize = data?.pages[0]?.items.length ?? 0;
+    if (filters.search || firstPageSize > MAX_FIRST_PAGE_SIZE) {
+      markStale(queryKey);
+    }
+  }
+
+  function applyTransactions(batch: Transaction[]) {
+    const transactions = batch.map((each) => getLatestState(each, batch));
+    for (const transaction of transactions) {
+      updateKey<Transaction>(queryKeys.transaction(transaction.id), (cached) =>
+        mergeTransaction(cached, transaction)
+      );
+    }
+    queryCache
+      .findAll({ queryKey: queryKeys.transactionLists })
+      .forEach(({ queryKey }) => updateList(queryKey, transactions));
+    if (transactions.some(({ status }) => status === 'success')) {
+      ledgerRefresh.run();
+      markStale(queryKeys.allTotals);
+    }
+  }
+
+  function applyWallets(batch: Wallet[]) {
+    updateKey<Wallet>(queryKeys.wallet, (cached) =>
+      batch.reduce(
+        (newest, each) => (each.version >= newest.version ? each : newest),
+        cached
+      )
+    );
   }
 
   function applyEvent(event: LiveEvent) {
     switch (event.type) {
       case 'transaction.updated':
-        return applyTransaction(event.data);
+        return transactionBatcher.add(event.data);
       case 'wallet.updated':
-        return updateKey<Wallet>(queryKeys.wallet, (cached) =>
-          event.data.version >= cached.version ? event.data : cached
-        );
+        return walletBatcher.add(event.data);
       case 'collection.status':
-        updateKey(queryKeys.collection(event.data.id), () => event.data);
+        updateKey<CollectionRequest>(
+          queryKeys.collection(event.data.id),
+          (cached) =>
+            event.data.paymentCount >= cached.paymentCount ? event.data : cached
+        );
         return markStale(queryKeys.openCollections);
       case 'withdrawal.updated':
         return markStale(
@@ -133,6 +169,9 @@ export function createCacheUpdater(queryClient: QueryClient) {
   function stop() {
     staleKeys.clear();
     refresh.cancel();
+    ledgerRefresh.cancel();
+    transactionBatcher.cancel();
+    walletBatcher.cancel();
   }
 
   return { applyEvent, markStale, stop };

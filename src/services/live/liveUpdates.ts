@@ -29,7 +29,7 @@ export function startLiveUpdates({
   onPayment,
 }: LiveUpdatesOptions) {
   const { api, connectivity, services, session } = runtime;
-  const updater = createCacheUpdater(queryClient);
+  const updater = createCacheUpdater(queryClient, api);
   const tracker = createTransactionTracker(onPayment);
   const stopController = new AbortController();
   let isPolling = false;
@@ -108,7 +108,11 @@ export function startLiveUpdates({
 
   /** A socket that was open in the background, or on another network, may be dead without knowing it. */
   function handleActivityChange() {
-    if (isActive()) {
+    if (!focusManager.isFocused()) {
+      // Android delivers messages in the background but pauses timers, so payments would be announced late.
+      useLiveStore.setState({ isConnected: false });
+      socket.close();
+    } else if (onlineManager.isOnline()) {
       useLiveStore.setState({ isConnected: false });
       socket.connect();
       void pollIfNeeded();
