@@ -97,7 +97,7 @@ function startMetro(port: number, onOutput: OutputListener): Promise<Service> {
       `--port=${port}`,
       '--no-interactive',
     ],
-    readinessUrl: `${formatLoopbackUrl(port)}/status`,
+    readiness: `${formatLoopbackUrl(port)}/status`,
     hasOwnProcessGroup: true,
     onOutput,
   });

@@ -21,7 +21,9 @@ import type {
 } from './types';
 import { WebhookSender } from './WebhookSender';
 
-const CONFIRMATIONS_PATH = '/internal/payment-confirmations';
+export const CONFIRMATIONS_PATH = '/internal/payment-confirmations';
+export const WITHDRAWAL_UPDATES_PATH = '/internal/withdrawal-updates';
+
 const PAYOUT_STATUS_ROUTE = /^GET \/payouts\/([\w-]+)$/;
 const DEFAULT_PAYER_VPA = 'rahul.verma@okbank';
 const REFERENCE_DIGIT_COUNT = 12;
@@ -130,6 +132,11 @@ export class FakeProvider {
     return this.updatePayout({ withdrawalId, status: 'reversed', reason });
   }
 
+  /** Changes what a status poll answers, and sends no webhook. */
+  setPayoutState(update: WithdrawalUpdate): void {
+    this.payoutStates.set(update.withdrawalId, update);
+  }
+
   /** Returns the payouts that the server has asked for, one per withdrawal. */
   listPayouts(): PayoutRequest[] {
     return [...this.payoutRequests.values()];
@@ -160,8 +167,8 @@ export class FakeProvider {
   }
 
   private async updatePayout(update: WithdrawalUpdate): Promise<void> {
-    this.payoutStates.set(update.withdrawalId, update);
-    await this.sender.send('/internal/withdrawal-updates', update);
+    this.setPayoutState(update);
+    await this.sender.send(WITHDRAWAL_UPDATES_PATH, update);
   }
 
   private async handleRequest(

@@ -63,7 +63,7 @@ function getViteOptions(command: string, port: number) {
       '--strictPort',
       '--logLevel=warn',
     ],
-    readinessUrl: `${formatLoopbackUrl(port)}/app.html`,
+    readiness: `${formatLoopbackUrl(port)}/app.html`,
   };
 }
 

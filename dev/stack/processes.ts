@@ -19,6 +19,10 @@ interface Command {
   args: string[];
   /** Added to the environment of this process. */
   environment?: Environment;
+  /** Defaults to the repository's root. */
+  workingDirectory?: string;
+  /** Defaults to the user of this process. Only root can name another. */
+  user?: { uid: number; gid: number };
 }
 
 /** Runs a command to completion and returns its output. A failure includes stderr. */
@@ -33,8 +37,11 @@ export async function runCommand(command: Command): Promise<string> {
 
 interface ServiceOptions extends Command {
   name: string;
-  /** Answers 2xx once the service accepts requests. */
-  readinessUrl: string;
+  /**
+   * A URL that answers 2xx, or a function that resolves, once the service
+   * accepts requests.
+   */
+  readiness: string | (() => Promise<unknown>);
   onOutput?: OutputListener;
   /**
    * For a service whose children would outlive it. The terminal's Ctrl-C no
@@ -43,20 +50,20 @@ interface ServiceOptions extends Command {
   hasOwnProcessGroup?: boolean;
 }
 
-/** A long-running child process that serves HTTP. */
+/** A long-running child process that serves requests. */
 export class Service {
   readonly name: string;
   /** Resolves when the process has exited, for any reason. */
   readonly exited: Promise<void>;
   private readonly child: ChildProcess;
   private readonly recentLines: string[] = [];
-  private isRunning = true;
+  private hasExited = false;
 
   /** Starts the process and resolves once it is ready. */
   static async start(options: ServiceOptions): Promise<Service> {
     const service = new Service(options);
     try {
-      await service.waitUntilReady(options.readinessUrl);
+      await service.waitUntilReady(options.readiness);
     } catch (error) {
       await service.stop();
       throw error;
@@ -92,11 +99,24 @@ export class Service {
     process.once('exit', killChild);
     this.exited = new Promise((resolve) => {
       child.once('close', () => {
-        this.isRunning = false;
+        this.hasExited = true;
         process.off('exit', killChild);
         resolve();
       });
     });
+  }
+
+  get isRunning(): boolean {
+    return !this.hasExited;
+  }
+
+  /** The exit status, or null while running and after death by a signal. */
+  get exitCode(): number | null {
+    return this.child.exitCode;
+  }
+
+  sendSignal(signal: NodeJS.Signals): void {
+    this.child.kill(signal);
   }
 
   /** Sends `signal`, then SIGKILL if the process outlives the stop timeout. */
@@ -114,27 +134,44 @@ export class Service {
     }
   }
 
-  private async waitUntilReady(url: string): Promise<void> {
+  private async waitUntilReady(
+    readiness: ServiceOptions['readiness']
+  ): Promise<void> {
     const probeReadiness = () => {
       if (!this.isRunning) {
         const output = this.recentLines.join('\n');
         throw new Error(`${this.name} exited during startup:\n${output}`);
       }
-      return fetch(url, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(
-        (response) => response.ok,
+      const probe =
+        typeof readiness === 'string' ? requestUrl(readiness) : readiness();
+      return probe.then(
+        () => true,
         () => false
       );
     };
-    await waitUntil(
-      `${this.name} answers at ${url}`,
-      probeReadiness,
-      START_TIMEOUT_MS
-    );
+    await waitUntil(`${this.name} is ready`, probeReadiness, START_TIMEOUT_MS);
   }
 }
 
-function getSpawnOptions({ environment }: Command) {
-  return { cwd: ROOT_DIRECTORY, env: { ...process.env, ...environment } };
+async function requestUrl(url: string): Promise<void> {
+  const response = await fetch(url, {
+    signal: AbortSignal.timeout(PROBE_TIMEOUT_MS),
+  });
+  if (!response.ok) {
+    throw new Error(`${url} answered ${response.status}`);
+  }
+}
+
+function getSpawnOptions({
+  environment,
+  workingDirectory = ROOT_DIRECTORY,
+  user,
+}: Command) {
+  return {
+    cwd: workingDirectory,
+    env: { ...process.env, ...environment },
+    ...user,
+  };
 }
 
 function killProcessGroup(groupId: number): void {

@@ -15,6 +15,12 @@ export async function pingRedis(url: string): Promise<void> {
   await client.ping().finally(() => client.destroy());
 }
 
+/** Deletes everything. Only for a Redis that the caller has started. */
+export async function flushRedis(url: string): Promise<void> {
+  const client = await connectToRedis(url);
+  await client.flushAll().finally(() => client.destroy());
+}
+
 /** Deletes the job queues of one stack, and nothing else in a shared Redis. */
 export async function deleteRedisKeys(
   url: string,

@@ -33,7 +33,7 @@ export function startServer(
     executable: SERVER_BINARY,
     args: ['serve'],
     environment: { ...environment, LISTEN_ADDRESS: `${LOOPBACK_HOST}:${port}` },
-    readinessUrl: `${formatLoopbackUrl(port)}/readyz`,
+    readiness: `${formatLoopbackUrl(port)}/readyz`,
     onOutput,
   });
 }
