@@ -70,6 +70,9 @@ func OpenService(dependencies Dependencies, settings config.Database, outcomes *
 	if err != nil {
 		return nil, err
 	}
+	if err := database.WatchCommits(pool, dependencies.Publisher.ReportGap); err != nil {
+		return nil, err
+	}
 	service := &Service{
 		dependencies: dependencies,
 		pool:         pool,
