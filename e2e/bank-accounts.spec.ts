@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, requireData, test } from './support';
-import { openTab, pressButton, readStorage } from './support/money';
+import { openTab, pressButton, readStorage } from './support/page';
 
 async function submitAccount(page: Page, ifsc: string) {
   await pressButton(page, 'Add bank account');

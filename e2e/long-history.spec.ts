@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, requireData, test } from './support';
-import {
-  chooseFilter,
-  getKolkataDay,
-  openHistory,
-  openTab,
-  pressButton,
-} from './support/money';
+import { chooseFilter, getKolkataDay, openHistory } from './support/history';
+import { openTab, pressButton } from './support/page';
 
 function scrollHistory(page: Page, distance: number) {
   return page

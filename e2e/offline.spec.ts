@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import {
-  fundWallet,
-  getHistoryRows,
-  getVisible,
-  matchApiPath,
-  openTab,
-  pressButton,
-  readStorage,
-} from './support/money';
+import { getHistoryRows } from './support/history';
+import { matchApiPath } from './support/network';
+import { getVisible, openTab, pressButton, readStorage } from './support/page';
+import { fundWallet } from './support/wallet';
 
 function getOfflineBanner(page: Page) {
   return page.getByText(/^You're offline\. Last updated/);

@@ -4,8 +4,8 @@ import {
   getHistoryRows,
   getKolkataDay,
   openHistory,
-  pressButton,
-} from './support/money';
+} from './support/history';
+import { pressButton } from './support/page';
 
 test.describe('with a morning of payments', () => {
   test.beforeEach(async ({ app, owner, provider }) => {

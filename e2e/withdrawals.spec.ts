@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, generateRequestId, requireData, test } from './support';
 import type { App, Merchant } from './support';
-import {
-  dropNextResponse,
-  fundWallet,
-  getVisible,
-  matchApiPath,
-  openTab,
-  pressButton,
-} from './support/money';
+import { dropNextResponse, matchApiPath } from './support/network';
+import { getVisible, openTab, pressButton } from './support/page';
+import { fundWallet } from './support/wallet';
 
 async function enterAmount(page: Page, amount: string) {
   await page.getByLabel('Amount', { exact: true }).fill(amount);

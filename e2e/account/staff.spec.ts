@@ -1,10 +1,6 @@
-import type { BrowserContext } from '@playwright/test';
 import { expect, generateRegistration, requireData } from '../support';
+import { readStorage } from '../support/page';
 import { test } from './AccountPages';
-
-async function readStoredData(context: BrowserContext): Promise<string> {
-  return JSON.stringify(await context.storageState({ indexedDB: true }));
-}
 
 test('an invited cashier joins with the code, a password and a PIN', async ({
   app,
@@ -89,7 +85,7 @@ test('a reactivated cashier signs in again', async ({
 });
 
 test("a deactivated cashier's app returns to Sign-in with its cache cleared", async ({
-  context,
+  page,
   app,
   account,
   owner,
@@ -97,7 +93,7 @@ test("a deactivated cashier's app returns to Sign-in with its cache cleared", as
 }) => {
   await cashier.collectPayment(25_000, { note: 'Table 4' });
   await app.open(cashier);
-  await expect.poll(() => readStoredData(context)).toContain('Table 4');
+  await expect.poll(() => readStorage(page)).toContain('Table 4');
 
   await requireData(
     owner.api.POST('/staff/{id}/deactivate', {
@@ -107,8 +103,8 @@ test("a deactivated cashier's app returns to Sign-in with its cache cleared", as
 
   await account.expectSignedOut();
   await account.expectText("You've been signed out");
-  await expect.poll(() => readStoredData(context)).not.toContain('Table 4');
-  expect(await readStoredData(context)).not.toContain(cashier.sessionToken);
+  await expect.poll(() => readStorage(page)).not.toContain('Table 4');
+  expect(await readStorage(page)).not.toContain(cashier.sessionToken);
 });
 
 test('hides staff and business changes from a cashier', async ({
