@@ -7,6 +7,7 @@ export { useIsCompact } from './useIsCompact';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useIsOnline } from './useIsOnline';
 export { useMe } from './useMe';
+export { usePressLock } from './usePressLock';
 export { usePulse } from './usePulse';
 export { useReducedMotion } from './useReducedMotion';
 export { useRefresh } from './useRefresh';
@@ -14,4 +15,10 @@ export { useHasPassed, useSecondsUntil } from './useSecondsUntil';
 export { useToday } from './useToday';
 export { useTransaction } from './useTransaction';
 export { useWallet } from './useWallet';
-export { useApi, useApiQueries, useServices, useSession } from './useRuntime';
+export {
+  useApi,
+  useApiQueries,
+  useRuntime,
+  useServices,
+  useSession,
+} from './useRuntime';

@@ -21,6 +21,8 @@ export function useDayChangeRefresh() {
       void refreshQueries(queryClient);
       return;
     }
+    // A page request in flight, or paused offline, would write yesterday's pages back.
+    void queryClient.cancelQueries();
     // A reset restores a query's initial data, which for a restored query is yesterday's.
     for (const query of queryClient.getQueryCache().getAll()) {
       if (query.queryKey[0] !== queryKeys.me[0]) {

@@ -1,6 +1,6 @@
 import type { LiveMessage } from '../types';
 
-/** Replaces the global WebSocket. The test plays the server's side. */
+/** Replaces the global WebSocket. The test calls the server-side methods. */
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
 

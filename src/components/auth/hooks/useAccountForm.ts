@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
-import { useErrorText } from '../../../hooks';
-import { usePressLock } from '../../../hooks/usePressLock';
+import { useErrorText, usePressLock } from '../../../hooks';
 
 /** What a SubmitButton needs to know about its form. */
 export interface FormSubmission {

@@ -1,4 +1,4 @@
-import { useRuntime } from '../../../hooks/useRuntime';
+import { useRuntime } from '../../../hooks';
 import { useSessionStore } from '../../../stores';
 
 /** Returns a function that signs out at once. The server is told as soon as it can be reached. */
