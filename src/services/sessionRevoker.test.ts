@@ -56,7 +56,15 @@ test('keeps only the token whose request failed', async () => {
   await waitFor(async () => expect(await store.loadToken()).toBe('first'));
 });
 
-test('drops the token of a session that had already ended, and keeps the current session', async () => {
+test('drops the token of a session that had already ended', async () => {
+  const server = new FakeServer().on('post', '/auth/logout', unauthenticated);
+
+  const { store } = startRevoker(server, 'first');
+
+  await waitFor(async () => expect(await store.loadToken()).toBeNull());
+});
+
+test('keeps the current session after a 401 for an earlier one', async () => {
   const server = new FakeServer().on('post', '/auth/logout', unauthenticated);
 
   const { store, onSessionEnded } = startRevoker(server, 'first');

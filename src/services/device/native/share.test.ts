@@ -10,8 +10,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { CacheDir: '/cache' },
     writeFile: jest.fn(),
-    exists: jest.fn(async () => true),
-    unlink: jest.fn(),
+    unlink: jest.fn(async () => {}),
   },
 }));
 

@@ -42,9 +42,6 @@ export const share: DeviceServices['share'] = {
     await downloadFile(file, path);
     await shareFile(path, mimeType);
   },
-  async removeFiles() {
-    if (await BlobUtil.fs.exists(SHARE_DIRECTORY)) {
-      await BlobUtil.fs.unlink(SHARE_DIRECTORY);
-    }
-  },
+  // Android rejects when nothing has been shared, since the directory does not exist.
+  removeFiles: () => BlobUtil.fs.unlink(SHARE_DIRECTORY).catch(() => undefined),
 };
