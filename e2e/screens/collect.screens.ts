@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
 import {
   dropNextCreateResponse,
@@ -8,20 +9,32 @@ import {
   showQr,
   showShopQr,
 } from '../support/collect';
+import type { Translator } from '../support/translator';
+
+/** Leaves the note, as closing a phone's keyboard does. */
+async function enterDraft(
+  page: Page,
+  t: Translator,
+  amount: string,
+  note = ''
+) {
+  await enterAmount(page, t, amount, note);
+  await page.getByRole('textbox', { name: t('collect.note.label') }).blur();
+}
 
 test.beforeEach(({ app, owner }) => app.open(owner));
 
 test('amount', async ({ context, page, owner, capture, t }) => {
-  await enterAmount(page, t, '');
+  await enterDraft(page, t, '');
   await capture('collect/amount-empty');
 
   await owner.createCollection(42_000, 'Parcel');
   await owner.createCollection(6_000);
   await page.reload();
-  await enterAmount(page, t, '250', 'Table 4');
+  await enterDraft(page, t, '250', 'Table 4');
   await capture('collect/amount');
 
-  await enterAmount(page, t, '000.50');
+  await enterDraft(page, t, '000.50');
   await capture('collect/amount-too-large');
 
   await page
@@ -30,7 +43,7 @@ test('amount', async ({ context, page, owner, capture, t }) => {
   await capture('collect/open-requests');
 
   await page.reload();
-  await enterAmount(page, t, '60');
+  await enterDraft(page, t, '60');
   await context.setOffline(true);
   await expect(page.getByText(t('collect.amount.offline'))).toBeVisible();
   await capture('collect/amount-offline');
@@ -77,7 +90,7 @@ test('underpaid', async ({ page, provider, capture, t }) => {
 
 test('timeout', async ({ page, capture, t }) => {
   await dropNextCreateResponse(page);
-  await enterAmount(page, t, '250');
+  await enterDraft(page, t, '250');
   await pressShowQr(page, t);
   await capture('collect/creating');
 
@@ -88,7 +101,7 @@ test('timeout', async ({ page, capture, t }) => {
 });
 
 test('any amount', async ({ page, capture, t }) => {
-  await enterAmount(page, t, '', 'Diwali order');
+  await enterDraft(page, t, '', 'Diwali order');
   await page
     .getByRole('button', { name: t('collect.amount.showAnyAmount') })
     .click();

@@ -182,6 +182,6 @@ test('loading and failed wallet', async ({ app, page, owner, capture, t }) => {
   }
   await page.reload();
   await openTab(page, t('common.tabs.Wallet'));
-  await expect(list.getByText(t('common.loadFailed')).first()).toBeVisible();
+  await expect(page.getByText(t('common.loadFailed')).last()).toBeVisible();
   await capture('wallet/error');
 });

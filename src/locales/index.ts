@@ -32,7 +32,7 @@ export function getLanguage(): Language {
 
 /** Takes any language tag; one that the app does not have gives English. */
 export function applyLanguage(locale: string) {
-  const language: Language = /^hi\b/.test(locale) ? 'hi' : 'en';
+  const language: Language = /^hi([-_]|$)/.test(locale) ? 'hi' : 'en';
   if (language !== i18next.language) {
     void i18next.changeLanguage(language);
   }

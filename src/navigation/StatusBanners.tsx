@@ -10,7 +10,7 @@ import { Button, Text } from '../components/ui';
 import { useAnnouncement, useIsOnline, useMe } from '../hooks';
 import { queryKeys } from '../services';
 import { useLiveStore } from '../stores';
-import { sizes, spacing, tones } from '../theme';
+import { MAX_TIGHT_FONT_SCALE, sizes, spacing, tones } from '../theme';
 import { formatRecentTime, getServerNow } from '../utils';
 
 interface BannerProps {
@@ -29,6 +29,7 @@ function Banner({ icon: Icon, tone, message, children }: BannerProps) {
         role="status"
         variant="labelMedium"
         color={tone}
+        maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
         style={styles.message}
       >
         {message}

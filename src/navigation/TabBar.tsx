@@ -8,7 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../components/ui';
 import { useIsKeyboardVisible } from '../hooks';
-import { colors, PRESSED_OPACITY, radius, spacing } from '../theme';
+import {
+  colors,
+  MAX_TIGHT_FONT_SCALE,
+  PRESSED_OPACITY,
+  radius,
+  spacing,
+} from '../theme';
 import type { TabParamList } from './types';
 
 const icons = {
@@ -59,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Text
               variant="captionStrong"
               color={color}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
               style={styles.label}
             >
               {t(`common.tabs.${name}`)}

@@ -14,7 +14,8 @@ import type { WalletParamList } from '../components/wallet';
 export type TabParamList = {
   Home: undefined;
   Collect: CollectTabParams | undefined;
-  Transactions: undefined;
+  /** `showToday` replaces the filters once, and is then cleared. */
+  Transactions: { showToday?: boolean } | undefined;
   Wallet: undefined;
   More: undefined;
 };

@@ -70,6 +70,9 @@ export const shadows = { floating: '0 6px 20px #00000080' } as const;
 
 export const PRESSED_OPACITY = 0.7;
 
+/** The `maxFontSizeMultiplier` of text that has no room to wrap or scroll. */
+export const MAX_TIGHT_FONT_SCALE = 1.15;
+
 // Line heights leave room for Devanagari marks above and below the letters.
 export const typography = {
   amount: {

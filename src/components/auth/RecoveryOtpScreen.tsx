@@ -26,13 +26,14 @@ export function RecoveryOtpScreen({
     return <StepEndedScreen reason={endReason} />;
   }
   return (
-    <Screen footer={<SupportContact />}>
+    <Screen>
       <OtpEntry
         message={t('auth.recovery.codeSent', { username })}
         delivery={otpDelivery}
         onSend={sendOtp.mutateAsync}
         onVerify={handleVerify}
       />
+      <SupportContact />
     </Screen>
   );
 }

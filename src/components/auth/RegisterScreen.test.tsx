@@ -9,12 +9,13 @@ async function openRegister() {
   return app;
 }
 
-test('marks every empty field without a request', async () => {
+test('names what each empty field needs, without a request', async () => {
   const { user, server } = await openRegister();
 
   await user.press(screen.getByRole('button', { name: 'Create account' }));
 
-  expect(await screen.findAllByText('Fill this in.')).toHaveLength(6);
+  expect(await screen.findAllByRole('alert')).toHaveLength(6);
+  expect(screen.getByText('Enter your UPI ID.')).toBeOnTheScreen();
   expect(server.getRequests('post', '/auth/register')).toHaveLength(0);
 });
 

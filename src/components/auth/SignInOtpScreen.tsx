@@ -34,7 +34,6 @@ export function SignInOtpScreen({
           }
         />
       }
-      footer={<SupportContact />}
     >
       <OtpEntry
         title={isPinReset ? t('auth.pin.resetTitle') : undefined}
@@ -43,13 +42,16 @@ export function SignInOtpScreen({
         onVerify={(otp) =>
           verifyOtp.mutateAsync({ stepToken, otp, resetPin: isPinReset })
         }
+        notice={
+          reason && (
+            <Notice
+              tone={isPinReset ? 'neutral' : 'warning'}
+              message={t(`auth.otp.reason.${reason}`)}
+            />
+          )
+        }
       />
-      {reason && (
-        <Notice
-          tone={isPinReset ? 'neutral' : 'warning'}
-          message={t(`auth.otp.reason.${reason}`)}
-        />
-      )}
+      <SupportContact />
     </Screen>
   );
 }

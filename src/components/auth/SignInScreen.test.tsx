@@ -139,3 +139,27 @@ test('copies the support address when no app can open it', async () => {
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith('help@bohni.test');
 });
+
+test('translates a refusal when the language changes', async () => {
+  const server = createFakeServer().on(
+    'post',
+    '/auth/login',
+    createRefusal(401, { code: 'wrong_credentials' })
+  );
+  const user = await submitCredentials(server);
+  await screen.findByText('Wrong username or password.');
+
+  await user.press(screen.getByRole('button', { name: /^Change language/ }));
+
+  expect(await screen.findByText('यूज़रनेम या पासवर्ड गलत है।')).toBeOnTheScreen();
+});
+
+test('translates a field error when the language changes', async () => {
+  const { user } = await renderApp({ isSignedIn: false });
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByText('Enter your password.');
+
+  await user.press(screen.getByRole('button', { name: /^Change language/ }));
+
+  expect(await screen.findByText('अपना पासवर्ड डालें।')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import Store from 'lucide-react-native/icons/store';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks';
@@ -20,7 +21,7 @@ import { useAccountForm } from './hooks/useAccountForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { describeError } = useErrorText();
+  const { describeError, setFormErrors } = useErrorText();
   const fields = useAccountFields();
   const endReason = useSessionStore((state) => state.endReason);
   const signIn = useStartSignIn();
@@ -47,13 +48,28 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         navigation.navigate('SignInOtp', { stepToken, otpDelivery });
       }
     } catch (error) {
-      if (hasErrorCode(error, 'wrong_credentials')) {
-        form.setError('password', { message: describeError(error) });
-      } else if (!hasErrorCode(error, 'account_locked')) {
-        throw error;
-      }
+      showRefusal(error);
     }
   }
+
+  function showRefusal(error: unknown) {
+    if (hasErrorCode(error, 'wrong_credentials')) {
+      form.setError('password', { message: describeError(error) });
+    } else if (!hasErrorCode(error, 'account_locked')) {
+      setFormErrors(form, error);
+    }
+  }
+
+  // The form stores translated sentences, and the language can change on this screen.
+  const translateErrors = useEffectEvent(async () => {
+    const hasErrors = Object.keys(form.formState.errors).length > 0;
+    if (hasErrors && (await form.trigger()) && signIn.error) {
+      showRefusal(signIn.error);
+    }
+  });
+  useEffect(() => {
+    void translateErrors();
+  }, [t]);
 
   function handleUsernameChange() {
     if (lockedUntil) {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   buildCollection,
   buildTransaction,
@@ -73,6 +74,46 @@ test('an underpayment shows both amounts and is not celebrated', async () => {
   ).toBeOnTheScreen();
   expect(services.Confetti).not.toHaveBeenCalled();
 });
+
+test('an underpayment offers a new request for the amount due', async () => {
+  const { server, user } = await renderRequest({ ...paid, paidPaise: 2500 });
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Collect ₹225.00 more' })
+  );
+
+  expect(server.getRequests('post', '/collections')[0]?.body).toMatchObject({
+    amountPaise: 22_500,
+  });
+});
+
+test('offers no request for a shortfall below the smallest amount', async () => {
+  await renderRequest({ ...paid, paidPaise: 24_950 });
+
+  await screen.findByText(/₹0\.50 is still due/);
+  expect(screen.queryByRole('button', { name: /more$/ })).toBeNull();
+});
+
+test.each([
+  ['failed', 'Payment failed'],
+  ['expired', 'This QR has expired'],
+] as const)(
+  'announces a change to %s to screen readers',
+  async (status, expected) => {
+    const { request } = await renderRequest();
+    await screen.findByText('Waiting for payment');
+
+    await pushLiveMessage({
+      type: 'collection.status',
+      data: { ...request, status },
+    });
+
+    await screen.findByText(expected);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expected
+    );
+  }
+);
 
 test('a second payment is flagged with the amount to refund', async () => {
   await renderRequest({ ...paid, paidPaise: 50_000, paymentCount: 2 });

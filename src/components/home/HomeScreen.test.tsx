@@ -8,11 +8,12 @@ import {
   buildWallet,
   connectSocket,
   createFakeServer,
+  createRefusal,
   pushLiveMessage,
   renderApp,
   setOnline,
 } from '../../testing';
-import { syncServerClock } from '../../utils';
+import { getServerNow, syncServerClock, toDay } from '../../utils';
 
 function pushPayment() {
   return pushLiveMessage({
@@ -104,7 +105,7 @@ test("a cashier's payments disappear at midnight, even offline", async () => {
     focusManager.setFocused(true);
   });
 
-  await screen.findAllByText('Connect to see this');
+  await screen.findByText('Connect to see this');
   expect(screen.queryByTestId('transaction-row')).toBeNull();
 });
 
@@ -160,4 +161,40 @@ test('the banner of an underpayment names the requested amount', async () => {
   expect(screen.getByTestId('payment-banner')).toHaveTextContent(
     /You asked for ₹250\.00/
   );
+});
+
+test('one retry reloads the balance and the payments after both failed', async () => {
+  const refusal = createRefusal(429, { code: 'rate_limited' });
+  const server = createFakeServer()
+    .on('get', '/wallet', refusal)
+    .on('get', '/transactions', refusal);
+  const { user } = await renderApp({ server });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  server
+    .on('get', '/wallet', buildWallet())
+    .on('get', '/transactions', buildPage([buildTransaction()]));
+
+  await user.press(retryButton);
+
+  expect(await screen.findByTestId('wallet-balance')).toBeOnTheScreen();
+  expect(await screen.findByTestId('transaction-row')).toBeOnTheScreen();
+});
+
+test("today's count opens the transactions of today", async () => {
+  const today = toDay(getServerNow());
+  const wallet = buildWallet({
+    today: { date: today, amountPaise: 25_000, count: 1 },
+  });
+  const { server, user } = await renderApp({
+    server: createFakeServer().on('get', '/wallet', wallet),
+  });
+
+  await user.press(
+    await screen.findByRole('button', { name: /Payments today/ })
+  );
+
+  await screen.findByRole('button', { name: 'Date: Today' });
+  expect(
+    server.getRequests('get', '/transactions').at(-1)?.query
+  ).toMatchObject({ from: today, to: today });
 });

@@ -35,7 +35,7 @@ export function HomeScreen() {
       headerRight={<VoiceToggle />}
       onRefresh={handleRefresh}
     >
-      <TodayBalance />
+      <TodayBalance onRetry={handleRefresh} />
       <ButtonRow>
         <Button
           icon={QrCode}

@@ -71,20 +71,16 @@ export function ChangeMobileScreen() {
 
   if (pendingChange) {
     return (
-      <Screen
-        title={title}
-        footer={
-          <Button
-            label={t('more.mobile.wrongNumber')}
-            variant="link"
-            onPress={() => setPendingChange(undefined)}
-          />
-        }
-      >
+      <Screen title={title}>
         <OtpEntry
           delivery={pendingChange.delivery}
           onSend={() => startChange.mutateAsync(pendingChange.request)}
           onVerify={handleVerify}
+        />
+        <Button
+          label={t('more.mobile.wrongNumber')}
+          variant="link"
+          onPress={() => setPendingChange(undefined)}
         />
         <DiscardChangesDialog {...discardDialog} />
       </Screen>

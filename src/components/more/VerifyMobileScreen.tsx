@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/types';
 import type { OtpDelivery } from '../../types';
 import { formatMobile } from '../../utils';
 import { OtpEntry } from '../auth';
-import { Button, EmptyState, FieldError, Screen } from '../ui';
+import { Button, EmptyState, FormStatus, Screen } from '../ui';
 import {
   useConfirmMobile,
   useStartMobileVerification,
@@ -30,13 +30,36 @@ export function VerifyMobileScreen({
     closeWithToast(t('more.mobile.verified'));
   }
 
-  const footer = (
-    <>
-      {!delivery && (
+  const title = t('more.mobile.verifyTitle');
+  const changeLink = (
+    <Button
+      label={t('more.mobile.wrongNumber')}
+      variant="link"
+      onPress={() => navigation.replace('ChangeMobile')}
+    />
+  );
+
+  if (delivery) {
+    return (
+      <Screen title={title}>
+        <OtpEntry
+          delivery={delivery}
+          onSend={sendOtp.mutateAsync}
+          onVerify={handleVerify}
+        />
+        {changeLink}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      footer={
         <>
-          {sendOtp.error && (
-            <FieldError message={describeError(sendOtp.error)} />
-          )}
+          <FormStatus
+            error={sendOtp.error ? describeError(sendOtp.error) : undefined}
+            offlineMessage={t('auth.needsConnection')}
+          />
           <Button
             label={t('auth.otp.send')}
             isBusy={sendOtp.isPending}
@@ -45,33 +68,17 @@ export function VerifyMobileScreen({
               sendOtp.mutate(undefined, { onSuccess: setDelivery })
             }
           />
+          {changeLink}
         </>
-      )}
-      <Button
-        label={t('more.mobile.wrongNumber')}
-        variant="link"
-        onPress={() => navigation.replace('ChangeMobile')}
+      }
+    >
+      <EmptyState
+        icon={Smartphone}
+        tone="info"
+        size="large"
+        title={formatMobile(user.mobile)}
+        message={t('more.mobile.verifyMessage')}
       />
-    </>
-  );
-
-  return (
-    <Screen title={t('more.mobile.verifyTitle')} footer={footer}>
-      {delivery ? (
-        <OtpEntry
-          delivery={delivery}
-          onSend={sendOtp.mutateAsync}
-          onVerify={handleVerify}
-        />
-      ) : (
-        <EmptyState
-          icon={Smartphone}
-          tone="info"
-          size="large"
-          title={formatMobile(user.mobile)}
-          message={t('more.mobile.verifyMessage')}
-        />
-      )}
     </Screen>
   );
 }

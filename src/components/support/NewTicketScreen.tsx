@@ -12,7 +12,7 @@ import {
   Button,
   Card,
   DiscardChangesDialog,
-  FieldError,
+  FormStatus,
   FormTextField,
   ListRow,
   Screen,
@@ -69,8 +69,9 @@ export function NewTicketScreen({
       title={t('support.newTicket.title')}
       footer={
         <>
-          <FieldError
-            message={isOnline ? errors.root?.message : t('support.offline')}
+          <FormStatus
+            error={errors.root?.message}
+            offlineMessage={t('support.offline')}
           />
           <Button
             label={t('support.newTicket.submit')}
@@ -85,6 +86,7 @@ export function NewTicketScreen({
         control={form.control}
         name="subject"
         label={t('support.newTicket.subject')}
+        requiredMessage={t('support.newTicket.subjectRequired')}
         placeholder={t('support.newTicket.subjectExample')}
         validator={validateSubject}
         returnKeyType="next"
@@ -95,6 +97,7 @@ export function NewTicketScreen({
         control={form.control}
         name="message"
         label={t('support.newTicket.message')}
+        requiredMessage={t('support.newTicket.messageRequired')}
         hint={t('support.newTicket.messageHint')}
         validator={validateMessage}
         multiline

@@ -1,6 +1,9 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { hashKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
+import type { TabParamList } from '../../navigation/types';
 import { queryKeys } from '../../services';
 import { Screen } from '../ui';
 import { FilterBar } from './components/FilterBar';
@@ -8,11 +11,27 @@ import { StatementButton } from './components/StatementButton';
 import { TransactionList } from './components/TransactionList';
 import { useTransactionFilters } from './hooks/useTransactionFilters';
 
-export function TransactionsScreen() {
+export function TransactionsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Transactions'>) {
   const { t } = useTranslation();
   const { isOwner } = useMe();
   const { values, filters, updateValues, clearValues } =
     useTransactionFilters();
+  const showToday = route.params?.showToday;
+
+  const filterToToday = useEffectEvent(() => {
+    clearValues();
+    // A cashier's list holds only today, and has no date filter to clear.
+    updateValues({ range: isOwner ? 'today' : undefined });
+    navigation.setParams({ showToday: undefined });
+  });
+  useEffect(() => {
+    if (showToday) {
+      filterToToday();
+    }
+  }, [showToday]);
 
   return (
     <Screen

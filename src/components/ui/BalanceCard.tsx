@@ -1,26 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
-import type { ColorName } from '../../theme';
 import { AmountText } from './AmountText';
+import { BalanceFigure } from './BalanceFigure';
+import type { Figure } from './BalanceFigure';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
 const LONG_VALUE_LENGTH = 10;
 
-interface BalanceFigure {
-  label: string;
-  /** Undefined while loading. */
-  value: string | undefined;
-  color?: ColorName;
-  testID?: string;
-}
-
 interface BalanceCardProps {
   /** Undefined while loading. */
   balancePaise: number | undefined;
-  figures: readonly BalanceFigure[];
+  figures: readonly Figure[];
 }
 
 export function BalanceCard({ balancePaise, figures }: BalanceCardProps) {
@@ -38,29 +31,13 @@ export function BalanceCard({ balancePaise, figures }: BalanceCardProps) {
         <AmountText amountPaise={balancePaise} testID="wallet-balance" />
       )}
       <View style={styles.figures}>
-        {figures.map(({ label, value, color, testID }, index) => (
-          <View
-            key={label}
-            accessible
-            style={[styles.figure, index > 0 && styles.dividedFigure]}
-          >
-            <Text variant="caption" color="textSecondary" isCentered>
-              {label}
-            </Text>
-            {value === undefined ? (
-              <Skeleton width={72} height={18} style={styles.figureSkeleton} />
-            ) : (
-              <Text
-                variant={hasLongValue ? 'bodyStrong' : 'heading'}
-                color={color}
-                isCentered
-                isTabular
-                testID={testID}
-              >
-                {value}
-              </Text>
-            )}
-          </View>
+        {figures.map((figure, index) => (
+          <BalanceFigure
+            key={figure.label}
+            {...figure}
+            isDense={hasLongValue}
+            hasDivider={index > 0}
+          />
         ))}
       </View>
     </Card>
@@ -72,14 +49,11 @@ const styles = StyleSheet.create({
   balanceSkeleton: { marginVertical: spacing.sm },
   figures: {
     alignSelf: 'stretch',
+    marginHorizontal: -spacing.md,
     marginTop: spacing.md,
     paddingTop: spacing.md,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderColor: colors.surfacePressed,
   },
-  // A long amount takes width from its neighbour instead of wrapping.
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '40%', alignItems: 'center' },
-  dividedFigure: { borderLeftWidth: 1, borderColor: colors.surfacePressed },
-  figureSkeleton: { marginVertical: spacing.xs },
 });

@@ -35,19 +35,22 @@ export function ConfirmDialog({
       title={title}
       message={message}
       onClose={onCancel}
-    >
-      <FieldError message={error} isCentered />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
-      <Button
-        label={cancelLabel ?? t('common.cancel')}
-        variant="link"
-        onPress={onCancel}
-      />
-    </Dialog>
+      footer={
+        <>
+          <FieldError message={error} isCentered />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="link"
+            onPress={onCancel}
+          />
+        </>
+      }
+    />
   );
 }

@@ -21,49 +21,44 @@ export function DetailRow({ label, value, color, copyText }: DetailRowProps) {
 
   return (
     <View style={styles.row}>
-      <Text
-        color="textSecondary"
-        style={copyText ? styles.wrappingLabel : styles.label}
-      >
+      <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <Text
-        variant="bodyMedium"
-        color={color}
-        style={copyText ? styles.reference : styles.value}
-      >
-        {value}
-      </Text>
-      {copyText ? (
-        <IconButton
-          icon={Copy}
-          iconSize={18}
-          label={t('common.copyValue', { label })}
-          variant="plain"
-          color="link"
-          onPress={() => copyToClipboard(copyText)}
-          style={styles.copy}
-        />
-      ) : null}
+      <View style={styles.valueGroup}>
+        <Text variant="bodyMedium" color={color} style={styles.value}>
+          {value}
+        </Text>
+        {copyText ? (
+          <IconButton
+            icon={Copy}
+            iconSize={18}
+            label={t('common.copyValue', { label })}
+            variant="plain"
+            color="link"
+            onPress={() => copyToClipboard(copyText)}
+            style={styles.copy}
+          />
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A value that does not fit beside its label moves below it, so that neither breaks.
   row: {
     paddingVertical: spacing.sm + 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
-  label: { maxWidth: '45%' },
-  value: { flex: 1, textAlign: 'right' },
-  // A reference is read out digit by digit, so its label wraps before it does.
-  wrappingLabel: { flex: 1 },
-  reference: { maxWidth: '60%', textAlign: 'right' },
+  valueGroup: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  value: { flexShrink: 1 },
   copy: {
     marginVertical: -11,
-    marginLeft: -spacing.lg,
+    marginLeft: -spacing.xs,
     marginRight: -spacing.md,
   },
 });

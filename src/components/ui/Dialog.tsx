@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -12,6 +13,7 @@ import { colors, radius, spacing } from '../../theme';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;
+const LONG_TITLE_LENGTH = 28;
 
 interface DialogProps {
   isVisible: boolean;
@@ -24,7 +26,9 @@ interface DialogProps {
    * another is closing: open the next one from here, or nest it as a child.
    */
   onHidden?: () => void;
-  children: ReactNode;
+  /** Buttons that stay in view, and above the keyboard, while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
 }
 
 export function Dialog({
@@ -33,11 +37,15 @@ export function Dialog({
   message,
   onClose,
   onHidden,
+  footer,
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : FADE_DURATION_MS;
+  // onModalHide fires before iOS has dismissed the modal, and only iOS has onDismiss.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
@@ -55,7 +63,7 @@ export function Dialog({
       statusBarTranslucent
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenProps}
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
@@ -74,7 +82,11 @@ export function Dialog({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant="title" isCentered>
+            <Text
+              role="heading"
+              variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+              isCentered
+            >
               {title}
             </Text>
             {message ? (
@@ -84,6 +96,7 @@ export function Dialog({
             ) : null}
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -108,7 +121,12 @@ const styles = StyleSheet.create({
   },
   content: {
     padding: spacing.screen,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
     gap: spacing.md,
+  },
+  footer: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    gap: spacing.sm,
   },
 });

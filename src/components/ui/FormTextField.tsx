@@ -13,6 +13,8 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   name: FieldPathByValue<Values, string>;
   /** A rule from utils/validation; its field error code is translated here. */
   validator?: Validator;
+  /** Names what to enter. Shown when `validator` finds the field empty. */
+  requiredMessage: string;
   /** A rule particular to this form. Returns a translated message when invalid. */
   validate?: (value: string, values: Values) => string | undefined;
 }
@@ -22,6 +24,7 @@ export function FormTextField<Values extends FieldValues>({
   control,
   name,
   validator,
+  requiredMessage,
   validate,
   onChangeText,
   onBlur,
@@ -34,6 +37,9 @@ export function FormTextField<Values extends FieldValues>({
     rules: {
       validate: (value: string, values: Values) => {
         const code = validator?.(value);
+        if (code === 'required') {
+          return requiredMessage;
+        }
         return code ? describeFieldError(code) : validate?.(value, values);
       },
     },

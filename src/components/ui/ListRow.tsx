@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import type { ColorName } from '../../theme';
 import { Text } from './Text';
+
+// In points at the default text size. Below it, `left` gives way to the text.
+const MIN_WIDTH_WITH_LEFT = 290;
 
 interface ListRowProps {
   title: string;
@@ -36,13 +39,14 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps) {
+  const { width, fontScale } = useWindowDimensions();
   const rowColor = isDisabled ? 'textDisabled' : color;
   const content = (
     <>
       {Icon && (
         <Icon color={colors[rowColor ?? 'textSecondary']} size={sizes.icon} />
       )}
-      {left}
+      {width / fontScale >= MIN_WIDTH_WITH_LEFT && left}
       <View style={styles.labels}>
         <Text
           variant={subtitle ? 'bodyMedium' : 'body'}

@@ -37,8 +37,17 @@ export function OptionPickerModal<Value extends string | null | undefined>({
   }
 
   return (
-    <Dialog {...dialogProps}>
-      <View role="radiogroup" style={styles.options}>
+    <Dialog
+      {...dialogProps}
+      footer={
+        <Button
+          label={t('common.cancel')}
+          variant="link"
+          onPress={dialogProps.onClose}
+        />
+      }
+    >
+      <View role="radiogroup">
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -66,17 +75,11 @@ export function OptionPickerModal<Value extends string | null | undefined>({
           );
         })}
       </View>
-      <Button
-        label={t('common.cancel')}
-        variant="link"
-        onPress={dialogProps.onClose}
-      />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.xs },
   option: {
     minHeight: 48,
     paddingHorizontal: spacing.lg,

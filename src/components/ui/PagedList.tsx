@@ -125,7 +125,9 @@ export function PagedList<Row extends object>({
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={
+        items.length > 0 ? styles.content : styles.emptyContent
+      }
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={
         <>{query.data ? emptyState : <QueryFallback query={query} />}</>
@@ -144,6 +146,11 @@ export function PagedList<Row extends object>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  emptyContent: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.md,
+  },
   header: { paddingTop: spacing.xs },
   anchor: { height: 1 },
   row: { backgroundColor: colors.surface, overflow: 'hidden' },

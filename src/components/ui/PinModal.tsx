@@ -31,14 +31,20 @@ export function PinModal({
   }
 
   return (
-    <Dialog title={t('common.enterPin')} onClose={handleClose} {...dialogProps}>
+    <Dialog
+      title={t('common.enterPin')}
+      onClose={handleClose}
+      {...dialogProps}
+      footer={
+        <Button
+          label={t('common.cancel')}
+          variant="link"
+          isDisabled={isBusy}
+          onPress={onClose}
+        />
+      }
+    >
       <PinPad onComplete={onSubmit} error={error} isBusy={isBusy} isRaised />
-      <Button
-        label={t('common.cancel')}
-        variant="link"
-        isDisabled={isBusy}
-        onPress={onClose}
-      />
     </Dialog>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,8 +13,6 @@ import { ScreenHeader } from './ScreenHeader';
 interface ScreenProps {
   title?: ReactNode;
   headerRight?: ReactNode;
-  /** Replaces the back button's default action, navigation.goBack. */
-  onBack?: () => void;
   /** False leaves scrolling and margins to the content, such as a FlashList. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -31,7 +29,6 @@ interface ScreenProps {
 export function Screen({
   title,
   headerRight,
-  onBack,
   isScrollable = true,
   onRefresh,
   footer,
@@ -39,12 +36,14 @@ export function Screen({
   children,
 }: ScreenProps) {
   const navigation = useNavigation();
+  const route = useRoute();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const isPushed = !isTab && navigation.canGoBack();
-  const handleBack =
-    onBack ?? (isPushed ? () => navigation.goBack() : undefined);
+  // canGoBack() describes the whole stack, so it is also true for the first screen once covered.
+  const isPushed =
+    !isTab && navigation.getState()?.routes[0]?.key !== route.key;
+  const handleBack = isPushed ? () => navigation.goBack() : undefined;
   const paddingBottom = isTab || isKeyboardVisible ? 0 : insets.bottom;
 
   return (
@@ -81,7 +80,7 @@ const styles = StyleSheet.create({
   fixedContent: { flex: 1 },
   footer: {
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
     gap: spacing.sm + 2,
   },

@@ -21,7 +21,7 @@ import {
 import {
   Button,
   DiscardChangesDialog,
-  FieldError,
+  FormStatus,
   Notice,
   PinModal,
   Screen,
@@ -105,10 +105,9 @@ export function AddBankAccountScreen({
       title={t('wallet.addAccount.title')}
       footer={
         <>
-          <FieldError
-            message={
-              isOnline ? errors.root?.message : t('wallet.addAccount.offline')
-            }
+          <FormStatus
+            error={errors.root?.message}
+            offlineMessage={t('wallet.addAccount.offline')}
           />
           <Button
             label={t('wallet.addAccount.submit')}

@@ -3,10 +3,23 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiQueries, useIsOnline, useMe, useRefresh } from '../../hooks';
+import {
+  useApiQueries,
+  useIsOnline,
+  useMe,
+  useRefresh,
+  useWallet,
+} from '../../hooks';
 import { flattenPages, queryKeys } from '../../services';
 import { spacing } from '../../theme';
-import { EmptyState, PagedList, Screen, SectionHeader, Text } from '../ui';
+import {
+  EmptyState,
+  PagedList,
+  QueryFallback,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../ui';
 import { BankAccountPrompt } from './components/BankAccountPrompt';
 import { BankAccountsSection } from './components/BankAccountsSection';
 import { LedgerRow } from './components/LedgerRow';
@@ -45,10 +58,28 @@ function OwnerSections() {
 export function WalletScreen() {
   const { t } = useTranslation();
   const { isOwner } = useMe();
+  const isOnline = useIsOnline();
+  const walletQuery = useWallet();
   const ledgerQuery = useInfiniteQuery({
     ...useApiQueries().ledger(),
     select: flattenPages,
   });
+  const handleRefresh = useRefresh(
+    queryKeys.wallet,
+    queryKeys.ledger,
+    queryKeys.bankAccounts
+  );
+
+  const hasData = Boolean(walletQuery.data ?? ledgerQuery.data);
+  if (!hasData && (walletQuery.isError || !isOnline)) {
+    return (
+      <Screen title={t('common.tabs.Wallet')} onRefresh={handleRefresh}>
+        <QueryFallback
+          query={{ error: walletQuery.error, refetch: handleRefresh }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen title={t('common.tabs.Wallet')} isScrollable={false}>
@@ -74,11 +105,7 @@ export function WalletScreen() {
             message={t('wallet.ledger.empty.message')}
           />
         }
-        onRefresh={useRefresh(
-          queryKeys.wallet,
-          queryKeys.ledger,
-          queryKeys.bankAccounts
-        )}
+        onRefresh={handleRefresh}
         testID="ledger-list"
       />
     </Screen>

@@ -19,6 +19,16 @@ export const auth = {
     passwordHint: 'At least 8 characters, with a letter and a digit',
     invitationCode: 'Invitation code',
   },
+  required: {
+    legalName: "Enter your business's legal name.",
+    displayName: 'Enter the name customers will see.',
+    vpa: 'Enter your UPI ID.',
+    mobile: 'Enter a 10-digit mobile number.',
+    username: 'Enter a username.',
+    password: 'Enter your password.',
+    newPassword: 'Choose a password.',
+    invitationCode: 'Enter the code from the SMS.',
+  },
   signIn: {
     tagline: 'Take UPI payments at your counter',
     submit: 'Sign in',

@@ -59,6 +59,7 @@ export const collect = {
     repeatTitle: 'Paid {{paymentCount}} times',
     amounts: 'You asked for {{requested}} and received {{paid}}.',
     short: '{{difference}} is still due.',
+    collectRest: 'Collect {{amount}} more',
     extra: 'Support can refund the extra {{difference}}.',
   },
   shopQr: {

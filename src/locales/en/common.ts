@@ -17,12 +17,13 @@ export const common = {
   walletBalance: 'Wallet balance',
   today: 'Today',
   yesterday: 'Yesterday',
+  // A no-break space keeps am and pm with their time.
   time: {
-    earlyHours: '{{time}} am',
-    morning: '{{time}} am',
-    afternoon: '{{time}} pm',
-    evening: '{{time}} pm',
-    night: '{{time}} pm',
+    earlyHours: '{{time}}\u00a0am',
+    morning: '{{time}}\u00a0am',
+    afternoon: '{{time}}\u00a0pm',
+    evening: '{{time}}\u00a0pm',
+    night: '{{time}}\u00a0pm',
   },
   tabs: {
     Home: 'Home',

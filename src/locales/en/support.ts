@@ -1,5 +1,5 @@
 export const support = {
-  offline: 'You can send this once you are back online.',
+  offline: "You can send this once you're back online.",
   status: { open: 'Open', answered: 'Answered', closed: 'Closed' },
   list: {
     title: 'Support',
@@ -11,15 +11,17 @@ export const support = {
   newTicket: {
     title: 'New ticket',
     subject: 'Subject',
-    subjectExample: 'For example: payment not showing',
+    subjectExample: 'Like “Payment missing”',
+    subjectRequired: 'Name the problem in a few words.',
     message: 'What happened?',
+    messageRequired: 'Tell us what happened.',
     messageHint: 'Never share your PIN, password or one-time password.',
     linkPayment: 'Link a transaction',
     unlinkPayment: 'Remove the transaction',
     submit: 'Send to support',
   },
   picker: {
-    title: 'Which one?',
+    title: 'Choose a transaction',
     hint: 'For an older one, open it in Transactions and ask for help there.',
     empty: 'There are no transactions to link yet.',
   },

@@ -62,7 +62,7 @@ export const transactions = {
   },
   search: {
     label: 'Search transactions',
-    placeholder: 'Amount, note or UPI reference',
+    placeholder: 'Amount, note or UPI ref.',
     clear: 'Clear search',
   },
   filter: {

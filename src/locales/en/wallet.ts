@@ -26,6 +26,13 @@ export const wallet = {
       another: 'Make another withdrawal',
     },
   },
+  required: {
+    amount: 'Enter the amount to withdraw.',
+    holder: "Enter the account holder's name.",
+    number: 'Enter the account number.',
+    repeatedNumber: 'Enter the account number again.',
+    ifsc: "Enter your branch's IFSC.",
+  },
   blocked: {
     offline: 'Connect to the internet to withdraw.',
     suspended: "You can't withdraw while your business is suspended.",

@@ -14,7 +14,7 @@ export const collect: Translation<typeof source> = {
     label: 'रकम: {{amount}}',
     show: '{{amount}} का QR दिखाएँ',
     showAnyAmount: 'बिना रकम का QR दिखाएँ',
-    offline: 'इंटरनेट नहीं है। अभी "मेरा QR" दिखाएँ।',
+    offline: 'इंटरनेट नहीं है। अभी “मेरा QR” दिखाएँ।',
   },
   note: {
     label: 'नोट',
@@ -37,8 +37,8 @@ export const collect: Translation<typeof source> = {
   scan: {
     title: 'स्कैन करके पेमेंट करें',
     anyAmount: 'कोई भी रकम',
-    waiting: 'पेमेंट का इंतज़ार है',
-    failed: 'पेमेंट नहीं हुआ',
+    waiting: 'पेमेंट का इंतज़ार',
+    failed: 'पेमेंट असफल',
     failedAdvice: 'पैसा नहीं आया। ग्राहक दोबारा स्कैन कर सकते हैं।',
     offline: 'यह QR चालू है। इंटरनेट आते ही नतीजा दिखेगा।',
   },
@@ -52,7 +52,7 @@ export const collect: Translation<typeof source> = {
   paid: {
     title: 'पेमेंट मिल गया',
     confirmedAt: 'बैंक ने {{time}} बजे पुष्टि की',
-    from: 'भेजने वाले',
+    from: 'किसने भेजा',
     reference: 'UPI रेफ़रेंस',
   },
   warning: {
@@ -61,6 +61,7 @@ export const collect: Translation<typeof source> = {
     repeatTitle: '{{paymentCount}} बार पेमेंट हुआ',
     amounts: 'आपने {{requested}} माँगे थे और {{paid}} मिले।',
     short: '{{difference}} अभी बाकी हैं।',
+    collectRest: 'बाकी {{amount}} लें',
     extra: 'ज़्यादा आए {{difference}} लौटाने के लिए सपोर्ट से कहें।',
   },
   shopQr: {
@@ -73,7 +74,7 @@ export const collect: Translation<typeof source> = {
     copyLink: 'लिंक कॉपी',
     amount: '{{name}} को किसी भी UPI ऐप से {{amount}} भेजें: {{url}}',
     anyAmount: '{{name}} को किसी भी UPI ऐप से पेमेंट करें: {{url}}',
-    failed: 'तस्वीर शेयर नहीं हो पाई। फिर कोशिश करें।',
+    failed: 'फ़ोटो शेयर नहीं हो पाई। फिर कोशिश करें।',
   },
   poster: {
     action: 'पोस्टर',
@@ -92,14 +93,14 @@ export const collect: Translation<typeof source> = {
   },
   suspended: {
     title: 'पैसे लेना अभी बंद है',
-    message: 'बिज़नेस निलंबित रहने तक QR नहीं दिखा सकते। वॉलेट में जमा पैसा आपका ही है।',
+    message: 'बिज़नेस पर रोक रहने तक QR नहीं दिखा सकते। वॉलेट में जमा पैसा आपका ही है।',
     action: 'सपोर्ट से बात करें',
   },
   vpa: {
     verifyingTitle: 'आपकी UPI ID की जाँच हो रही है',
     verifying:
       'रकम वाला QR अभी से चालू है। दुकान के QR के पेमेंट जाँच पूरी होने पर वॉलेट में आएँगे।',
-    failedTitle: 'आपकी UPI ID की पुष्टि नहीं हो पाई',
+    failedTitle: 'आपकी UPI ID की जाँच असफल रही',
     correct: 'UPI ID ठीक करें',
     failedOwner: 'इसे ठीक करने तक दुकान के QR के पेमेंट वॉलेट में नहीं आएँगे।',
     failedCashier:

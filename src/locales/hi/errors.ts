@@ -11,12 +11,13 @@ export const errors: Translation<typeof source> = {
     validation_failed: 'भरी हुई जानकारी जाँचें और फिर कोशिश करें।',
     body_too_large: 'यह भेजने के लिए बहुत बड़ा है।',
     unauthenticated: 'आप साइन आउट हो गए हैं। आगे बढ़ने के लिए फिर साइन इन करें।',
-    invalid_signature: 'इस अनुरोध की पुष्टि नहीं हो पाई। फिर कोशिश करें।',
+    invalid_signature: 'इसकी पुष्टि नहीं हो पाई। फिर कोशिश करें।',
     wrong_credentials: 'यूज़रनेम या पासवर्ड गलत है।',
     account_locked: 'कई बार गलत पासवर्ड डालने से साइन इन लॉक हो गया है।',
     wrong_password: 'पासवर्ड गलत है।',
     wrong_pin: 'पिन गलत है।',
-    pin_attempts_exhausted: 'कई बार गलत पिन डाला गया। अब OTP से साइन इन करें।',
+    pin_attempts_exhausted:
+      'कई बार गलत पिन डाला गया। अब SMS के कोड से साइन इन करें।',
     pin_not_set: 'पहले अपना पिन बनाएँ।',
     pin_already_set: 'आपका पिन पहले से बना हुआ है।',
     wrong_otp: 'कोड गलत है।',
@@ -28,8 +29,8 @@ export const errors: Translation<typeof source> = {
     step_expired: 'बहुत समय हो गया। फिर से शुरू करें।',
     already_joined: 'ये पहले ही जुड़ चुके हैं।',
     owner_only: 'यह काम सिर्फ़ मालिक कर सकते हैं।',
-    business_suspended: 'आपका बिज़नेस निलंबित है। मदद के लिए सपोर्ट से बात करें।',
-    not_found: 'यह नहीं मिला। हो सकता है कि यह अब उपलब्ध न हो।',
+    business_suspended: 'आपके बिज़नेस पर रोक लगी है। मदद के लिए सपोर्ट से बात करें।',
+    not_found: 'यह नहीं मिला। शायद इसे हटा दिया गया है।',
     request_conflict:
       'यह पहले ही दूसरी जानकारी के साथ भेजा जा चुका है। वापस जाकर फिर शुरू करें।',
     withdrawals_paused:
@@ -37,7 +38,7 @@ export const errors: Translation<typeof source> = {
     ticket_closed: 'यह टिकट बंद हो चुका है। और मदद चाहिए तो नया टिकट खोलें।',
     limit_reached: 'सीमा पूरी हो गई है, और नहीं जोड़ सकते।',
     rate_limited: 'बहुत ज़्यादा कोशिशें हुईं। एक मिनट रुककर फिर कोशिश करें।',
-    unavailable: 'बोहनी अभी व्यस्त है। थोड़ी देर में फिर कोशिश करें।',
+    unavailable: 'बोहनी पर अभी भीड़ है। थोड़ी देर में फिर कोशिश करें।',
     internal: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
   },
   field: {

@@ -17,7 +17,7 @@ export const home: Translation<typeof source> = {
   },
   verifyMobile: {
     message: 'क्या {{mobile}} आपका नंबर है?',
-    action: 'पक्का करें',
+    action: 'जाँचें',
   },
   voice: {
     turnOff: 'पेमेंट की आवाज़ बंद करें',

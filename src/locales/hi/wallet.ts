@@ -29,12 +29,19 @@ export const wallet: Translation<typeof source> = {
       another: 'एक और निकासी करें',
     },
   },
+  required: {
+    amount: 'जितनी रकम निकालनी है, वह डालें।',
+    holder: 'खाताधारक का नाम लिखें।',
+    number: 'खाता नंबर डालें।',
+    repeatedNumber: 'खाता नंबर दोबारा डालें।',
+    ifsc: 'अपनी ब्रांच का IFSC डालें।',
+  },
   blocked: {
     offline: 'पैसे निकालने के लिए इंटरनेट चाहिए।',
-    suspended: 'बिज़नेस निलंबित रहने तक पैसे नहीं निकाल सकते।',
+    suspended: 'बिज़नेस पर रोक रहने तक पैसे नहीं निकाल सकते।',
     noAccount: 'पैसे निकालने के लिए ज़रूरी',
     verifying: 'आपके बैंक खाते की जाँच चल रही है। उसके बाद पैसे निकाल सकेंगे।',
-    failed: 'आपके बैंक खाते की जाँच सफल नहीं हुई।',
+    failed: 'आपके बैंक खाते की जाँच असफल रही।',
     loadFailed: 'आपके बैंक खाते लोड नहीं हुए।',
   },
   addAccount: {
@@ -58,7 +65,7 @@ export const wallet: Translation<typeof source> = {
     add: 'जोड़ें',
     status: {
       verifying: 'जाँच जारी',
-      verified: 'जाँचा हुआ',
+      verified: 'जाँच पूरी',
       failed: 'जाँच असफल',
     },
     explanation: {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
@@ -22,6 +23,8 @@ interface OtpEntryProps {
   onSend: () => Promise<OtpDelivery>;
   /** Called with the sixth digit. A rejection is shown below the field. */
   onVerify: (otp: string) => Promise<unknown>;
+  /** Shown below the resend timer. */
+  notice?: ReactNode;
 }
 
 export function OtpEntry({
@@ -30,6 +33,7 @@ export function OtpEntry({
   delivery,
   onSend,
   onVerify,
+  notice,
 }: OtpEntryProps) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
@@ -84,11 +88,12 @@ export function OtpEntry({
         />
       )}
       <OtpResend resend={resend} onResend={handleResend} />
+      {notice}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  entry: { paddingTop: spacing.sm, gap: spacing.md },
-  field: { marginTop: spacing.md },
+  entry: { flexGrow: 1, paddingTop: spacing.xs, gap: spacing.md },
+  field: { marginTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks';
-import { Button, FieldError, Text } from '../../ui';
+import { Button, FormStatus } from '../../ui';
 import type { FormSubmission } from '../hooks/useAccountForm';
 
 interface SubmitButtonProps {
@@ -14,13 +14,10 @@ export function SubmitButton({ form, label }: SubmitButtonProps) {
   const isOnline = useIsOnline();
   return (
     <>
-      {isOnline ? (
-        <FieldError message={form.rootError} />
-      ) : (
-        <Text variant="label" color="warning" isCentered>
-          {t('auth.needsConnection')}
-        </Text>
-      )}
+      <FormStatus
+        error={form.rootError}
+        offlineMessage={t('auth.needsConnection')}
+      />
       <Button
         label={label}
         isBusy={form.isSubmitting}

@@ -17,6 +17,7 @@ const MAX_DISPLAY_NAME_LENGTH = 60;
 interface FieldProps extends TextInputProps {
   label: string;
   hint?: string;
+  requiredMessage: string;
   isPassword?: boolean;
   validator: Validator;
 }
@@ -32,6 +33,7 @@ export function useAccountFields() {
   return {
     legalName: {
       label: t('auth.fields.legalName'),
+      requiredMessage: t('auth.required.legalName'),
       hint: t('auth.fields.legalNameHint'),
       validator: createTextValidator(MAX_LEGAL_NAME_LENGTH),
       autoCapitalize: 'words',
@@ -40,6 +42,7 @@ export function useAccountFields() {
     },
     displayName: {
       label: t('auth.fields.displayName'),
+      requiredMessage: t('auth.required.displayName'),
       hint: t('auth.fields.displayNameHint'),
       validator: createTextValidator(MAX_DISPLAY_NAME_LENGTH),
       autoCapitalize: 'words',
@@ -48,6 +51,7 @@ export function useAccountFields() {
     vpa: {
       ...identifierProps,
       label: t('auth.fields.vpa'),
+      requiredMessage: t('auth.required.vpa'),
       hint: t('auth.fields.vpaHint'),
       validator: validateVpa,
       keyboardType: 'email-address',
@@ -55,6 +59,7 @@ export function useAccountFields() {
     },
     mobile: {
       label: t('auth.fields.mobile'),
+      requiredMessage: t('auth.required.mobile'),
       hint: t('auth.fields.mobileHint'),
       validator: validateMobile,
       keyboardType: 'phone-pad',
@@ -63,12 +68,14 @@ export function useAccountFields() {
     username: {
       ...identifierProps,
       label: t('auth.fields.username'),
+      requiredMessage: t('auth.required.username'),
       validator: validateRequired,
       autoComplete: 'username',
     },
     newUsername: {
       ...identifierProps,
       label: t('auth.fields.username'),
+      requiredMessage: t('auth.required.username'),
       hint: t('auth.fields.usernameHint'),
       validator: validateUsername,
       autoComplete: 'username-new',
@@ -76,12 +83,14 @@ export function useAccountFields() {
     },
     password: {
       label: t('auth.fields.password'),
+      requiredMessage: t('auth.required.password'),
       validator: validateRequired,
       isPassword: true,
       autoComplete: 'current-password',
     },
     newPassword: {
       label: t('auth.fields.newPassword'),
+      requiredMessage: t('auth.required.newPassword'),
       hint: t('auth.fields.passwordHint'),
       validator: validatePassword,
       isPassword: true,
@@ -89,6 +98,7 @@ export function useAccountFields() {
     },
     invitationCode: {
       label: t('auth.fields.invitationCode'),
+      requiredMessage: t('auth.required.invitationCode'),
       validator: validateOtp,
       keyboardType: 'number-pad',
       autoComplete: 'one-time-code',

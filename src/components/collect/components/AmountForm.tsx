@@ -16,6 +16,7 @@ import {
   validateCollectionAmount,
 } from '../../../utils';
 import { Button, FieldError, Keypad, Text, TextField } from '../../ui';
+import type { KeypadKey } from '../../ui';
 import {
   clearAmount,
   pressAmountKey,
@@ -26,6 +27,12 @@ import {
 import { AmountDisplay } from './AmountDisplay';
 
 const MAX_NOTE_LENGTH = 50;
+
+// Android's back button hides the keyboard but leaves the note focused.
+function handleKeyPress(key: KeypadKey) {
+  Keyboard.dismiss();
+  pressAmountKey(key);
+}
 
 export function AmountForm() {
   const { t } = useTranslation();
@@ -88,19 +95,21 @@ export function AmountForm() {
             : undefined
         }
         right={
-          <Text
-            variant="caption"
-            color={isNoteTooLong ? 'danger' : 'textSecondary'}
-            isTabular
-          >
-            {noteLength}/{MAX_NOTE_LENGTH}
-          </Text>
+          note !== '' && (
+            <Text
+              variant="caption"
+              color={isNoteTooLong ? 'danger' : 'textSecondary'}
+              isTabular
+            >
+              {noteLength}/{MAX_NOTE_LENGTH}
+            </Text>
+          )
         }
       />
       {!isKeyboardVisible && (
         <Keypad
           hasDecimalPoint
-          onKeyPress={pressAmountKey}
+          onKeyPress={handleKeyPress}
           onClear={clearAmount}
         />
       )}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAnnouncement, useErrorText, useIsOnline } from '../../../hooks';
 import { ApiError, hasErrorCode } from '../../../services';
 import { formatRupees } from '../../../utils';
-import { Button, EmptyState, Screen } from '../../ui';
+import { Button, EmptyState, Screen, Text } from '../../ui';
 import type { CollectionDraft } from '../hooks/useCollectionDraft';
 import { useCreateCollection } from '../hooks/useCreateCollection';
 import { useReturnToCollect } from '../hooks/useReturnToCollect';
@@ -46,6 +46,9 @@ export function CreateRequestView({
       >
         <QrPanelSkeleton />
       </View>
+      <Text color="textSecondary" isCentered aria-hidden>
+        {t('collect.create.loading')}
+      </Text>
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement, useIsOnline } from '../../../hooks';
-import type { RootNavigation } from '../../../navigation/types';
 import type { CollectionRequest } from '../../../types';
-import { createRequestId, formatRupees } from '../../../utils';
+import { formatRupees } from '../../../utils';
 import { Button, EmptyState, Screen } from '../../ui';
+import { useReplaceCollection } from '../hooks/useReplaceCollection';
 import { useReturnToCollect } from '../hooks/useReturnToCollect';
 
 interface ExpiredViewProps {
@@ -16,18 +15,11 @@ export function ExpiredView({
   request: { amountPaise, note },
 }: ExpiredViewProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
+  const replaceCollection = useReplaceCollection();
   const isOnline = useIsOnline();
   const returnToCollect = useReturnToCollect();
   const amount = formatRupees(amountPaise ?? 0);
   useAnnouncement(t('collect.expired.title'));
-
-  function handleRenew() {
-    navigation.replace('Collection', {
-      requestId: createRequestId(),
-      draft: { amountPaise, note },
-    });
-  }
 
   return (
     <Screen
@@ -37,7 +29,7 @@ export function ExpiredView({
           <Button
             label={t('collect.expired.renew', { amount })}
             isDisabled={!isOnline}
-            onPress={handleRenew}
+            onPress={() => replaceCollection({ amountPaise, note })}
           />
           <Button
             variant="neutral"

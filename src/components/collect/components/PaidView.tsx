@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  useAnnouncement,
   useIsCompact,
   useReducedMotion,
   useServices,
@@ -14,17 +12,10 @@ import { colors, radius, spacing, tones } from '../../../theme';
 import type { CollectionRequest } from '../../../types';
 import { formatRecentTime, formatUpiReference } from '../../../utils';
 import { ShareReceiptButton } from '../../transactions';
-import {
-  AmountText,
-  Button,
-  Card,
-  DetailRow,
-  Notice,
-  Screen,
-  Text,
-} from '../../ui';
+import { AmountText, Button, Card, DetailRow, Screen, Text } from '../../ui';
 import { useReturnToCollect } from '../hooks/useReturnToCollect';
 import { getPaymentWarning } from '../utils/paymentWarning';
+import { PaymentWarningNotice } from './PaymentWarningNotice';
 
 const CONFETTI_COLORS = [
   colors.primary,
@@ -65,21 +56,15 @@ interface PaidViewProps {
 export function PaidView({ request, transactionId }: PaidViewProps) {
   const { t } = useTranslation();
   const { Confetti } = useServices();
-  const navigation = useNavigation();
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
   const returnToCollect = useReturnToCollect();
   const transaction = useTransaction(transactionId).data;
   const warning = getPaymentWarning(request, t);
-  useAnnouncement(warning?.message);
 
   const receiptButton = transaction && (
     <ShareReceiptButton transaction={transaction} variant="neutral" />
   );
-  const helpAction = {
-    label: t('common.getHelp'),
-    onPress: () => navigation.navigate('NewTicket', { transactionId }),
-  };
 
   return (
     <View style={styles.screen}>
@@ -114,11 +99,10 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
           )}
         </View>
         {warning && (
-          <Notice
-            tone="warning"
-            icon={TriangleAlert}
-            message={warning.message}
-            action={warning.needsRefund ? helpAction : undefined}
+          <PaymentWarningNotice
+            warning={warning}
+            note={request.note}
+            transactionId={transactionId}
           />
         )}
         {transaction && (

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMe } from '../../../hooks';
-import { colors, radius, spacing } from '../../../theme';
+import { colors, MAX_TIGHT_FONT_SCALE, radius, spacing } from '../../../theme';
 import { Skeleton, Text } from '../../ui';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { UpiQrCode } from './UpiQrCode';
@@ -36,10 +36,22 @@ export function QrPanel({ upiUri, ref }: QrPanelProps) {
     >
       <UpiQrCode upiUri={upiUri} size={size} />
       <View style={styles.caption}>
-        <Text variant="bodyStrong" color="ink" isCentered numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color="ink"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
+        >
           {business.displayName}
         </Text>
-        <Text variant="label" color="inkSecondary" isCentered numberOfLines={2}>
+        <Text
+          variant="label"
+          color="inkSecondary"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
+        >
           {business.vpa}
         </Text>
       </View>

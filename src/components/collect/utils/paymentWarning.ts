@@ -2,10 +2,12 @@ import type { TFunction } from 'i18next';
 import type { CollectionRequest } from '../../../types';
 import { formatRupees } from '../../../utils';
 
-interface PaymentWarning {
+export interface PaymentWarning {
   title: string;
   message: string;
   needsRefund: boolean;
+  /** What the customer still owes. */
+  duePaise: number;
 }
 
 /** A payer can edit the amount or scan twice. Returns nothing for one payment of the requested amount. */
@@ -43,5 +45,6 @@ export function getPaymentWarning(
         : mismatchTitle,
     message: sentences.join(' '),
     needsRefund,
+    duePaise: Math.max(0, requestedPaise - paidPaise),
   };
 }

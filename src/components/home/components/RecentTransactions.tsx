@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useTranslation } from 'react-i18next';
-import { useApiQueries } from '../../../hooks';
+import { useApiQueries, useIsOnline, useWallet } from '../../../hooks';
 import { TransactionRow } from '../../transactions';
 import { Card, EmptyState, QueryFallback, SectionHeader } from '../../ui';
 
@@ -11,9 +11,15 @@ const ROW_COUNT = 5;
 export function RecentTransactions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const hasWallet = useWallet().data !== undefined;
   const query = useInfiniteQuery(useApiQueries().transactions());
   const transactions = query.data?.pages[0]?.items.slice(0, ROW_COUNT);
 
+  // Without a wallet, TodayBalance already reports the failure.
+  if (!transactions && !hasWallet && (query.isError || !isOnline)) {
+    return null;
+  }
   if (transactions?.length === 0) {
     return (
       <EmptyState

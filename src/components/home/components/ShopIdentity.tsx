@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '../../../hooks';
-import { spacing } from '../../../theme';
+import { MAX_TIGHT_FONT_SCALE, spacing } from '../../../theme';
 import { Logo, Text } from '../../ui';
 
 export function ShopIdentity() {
@@ -9,10 +9,20 @@ export function ShopIdentity() {
     <View style={styles.row}>
       <Logo size={40} />
       <View style={styles.names}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
+        >
           {business.displayName}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
+        >
           {business.vpa}
         </Text>
       </View>

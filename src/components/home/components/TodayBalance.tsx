@@ -1,17 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useToday, useWallet } from '../../../hooks';
 import { formatRupees, groupDigits } from '../../../utils';
 import { BalanceCard, QueryFallback } from '../../ui';
 
-export function TodayBalance() {
+interface TodayBalanceProps {
+  /** Reloads the whole screen, since the other sections defer to this failure. */
+  onRetry: () => unknown;
+}
+
+export function TodayBalance({ onRetry }: TodayBalanceProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const isOnline = useIsOnline();
   const query = useWallet();
   const wallet = query.data;
 
+  function openToday() {
+    navigation.navigate('Tabs', {
+      screen: 'Transactions',
+      params: { showToday: true },
+    });
+  }
+
   if (!wallet && (query.error || !isOnline)) {
-    return <QueryFallback query={query} />;
+    return <QueryFallback query={{ error: query.error, refetch: onRetry }} />;
   }
 
   // A wallet cached before midnight holds yesterday's total.
@@ -31,6 +45,7 @@ export function TodayBalance() {
         {
           label: t('home.paymentsToday'),
           value: total && groupDigits(String(total.count)),
+          onPress: total?.count ? openToday : undefined,
           testID: 'today-count',
         },
       ]}

@@ -61,19 +61,22 @@ export function StaffModal({ isVisible, cashier, onClose }: StaffModalProps) {
       message={t(`more.staff.explanations.${status}`)}
       onClose={onClose}
       onHidden={reset}
-    >
-      {error && <FieldError message={describeError(error)} isCentered />}
-      {actionsByStatus[status].map((action) => (
-        <Button
-          key={action}
-          label={t(`more.staff.actions.${action}`)}
-          variant={actionVariants[action]}
-          isBusy={isPending && action === lastAction}
-          isDisabled={!isOnline || (isPending && action !== lastAction)}
-          onPress={() => handleAction(action)}
-        />
-      ))}
-      <Button label={t('common.cancel')} variant="link" onPress={onClose} />
-    </Dialog>
+      footer={
+        <>
+          {error && <FieldError message={describeError(error)} isCentered />}
+          {actionsByStatus[status].map((action) => (
+            <Button
+              key={action}
+              label={t(`more.staff.actions.${action}`)}
+              variant={actionVariants[action]}
+              isBusy={isPending && action === lastAction}
+              isDisabled={!isOnline || (isPending && action !== lastAction)}
+              onPress={() => handleAction(action)}
+            />
+          ))}
+          <Button label={t('common.cancel')} variant="link" onPress={onClose} />
+        </>
+      }
+    />
   );
 }

@@ -61,13 +61,15 @@ export function AttachmentImage({ attachmentId }: AttachmentImageProps) {
         isVisible={isOpen}
         title={t('support.photo.title')}
         onClose={() => setIsOpen(false)}
+        footer={
+          <Button
+            label={t('common.done')}
+            variant="link"
+            onPress={() => setIsOpen(false)}
+          />
+        }
       >
         <Image source={source} resizeMode="contain" style={{ height }} />
-        <Button
-          label={t('common.done')}
-          variant="link"
-          onPress={() => setIsOpen(false)}
-        />
       </Dialog>
     </>
   );
@@ -75,7 +77,7 @@ export function AttachmentImage({ attachmentId }: AttachmentImageProps) {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 180,
+    minWidth: 180,
     height: 140,
     marginVertical: spacing.xs,
     padding: spacing.sm,

@@ -8,7 +8,7 @@ import { spacing } from '../../../theme';
 import type { SupportTicket } from '../../../types';
 import {
   DiscardChangesDialog,
-  FieldError,
+  FormStatus,
   IconButton,
   TextField,
 } from '../../ui';
@@ -50,7 +50,7 @@ export function ReplyComposer({ ticket }: ReplyComposerProps) {
   return (
     <>
       <PhotoPreview photo={photo} />
-      <FieldError message={isOnline ? sendError : t('support.offline')} />
+      <FormStatus error={sendError} offlineMessage={t('support.offline')} />
       <View style={styles.row}>
         <IconButton
           icon={Paperclip}

@@ -33,6 +33,9 @@ export function TransactionPickerModal({
       isVisible={isVisible}
       title={t('support.picker.title')}
       onClose={onClose}
+      footer={
+        <Button label={t('common.cancel')} variant="link" onPress={onClose} />
+      }
     >
       {transactions ? (
         <View style={styles.list}>
@@ -56,7 +59,6 @@ export function TransactionPickerModal({
       ) : (
         <QueryFallback query={query} />
       )}
-      <Button label={t('common.cancel')} variant="link" onPress={onClose} />
     </Dialog>
   );
 }

@@ -72,14 +72,21 @@ export function DateFilter({ selection, onChange }: DateFilterProps) {
         isVisible={isCustomVisible}
         title={t('transactions.range.custom')}
         onClose={() => setIsCustomVisible(false)}
+        footer={
+          <>
+            <Button
+              label={t('transactions.range.apply')}
+              onPress={handleApply}
+            />
+            <Button
+              label={t('common.cancel')}
+              variant="link"
+              onPress={() => setIsCustomVisible(false)}
+            />
+          </>
+        }
       >
         <DateRangeFields range={customRange} onChange={setCustomRange} />
-        <Button label={t('transactions.range.apply')} onPress={handleApply} />
-        <Button
-          label={t('common.cancel')}
-          variant="link"
-          onPress={() => setIsCustomVisible(false)}
-        />
       </Dialog>
     </>
   );

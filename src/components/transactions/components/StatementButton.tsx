@@ -13,7 +13,7 @@ import {
 } from '../../../hooks';
 import { getLanguage } from '../../../locales';
 import { spacing } from '../../../theme';
-import { Button, Chip, Dialog, FieldError, IconButton } from '../../ui';
+import { Button, Chip, Dialog, FormStatus, IconButton } from '../../ui';
 import { formatRange, resolveRange } from '../utils/dateRanges';
 import type { ClosedRange, RangeSelection } from '../utils/dateRanges';
 import { DateRangeFields } from './DateRangeFields';
@@ -73,6 +73,26 @@ export function StatementButton({
         title={t('transactions.statement.title')}
         message={t('transactions.statement.message')}
         onClose={handleClose}
+        footer={
+          <>
+            <FormStatus
+              error={failure}
+              offlineMessage={t('transactions.statement.offline')}
+            />
+            <Button
+              label={t('transactions.statement.share')}
+              icon={Share2}
+              isBusy={mutation.isPending}
+              isDisabled={!isOnline}
+              onPress={() => mutation.mutate(range)}
+            />
+            <Button
+              label={t('common.cancel')}
+              variant="link"
+              onPress={handleClose}
+            />
+          </>
+        }
       >
         <View style={styles.presets}>
           {PRESETS.map((preset) => (
@@ -85,21 +105,6 @@ export function StatementButton({
           ))}
         </View>
         <DateRangeFields range={range} onChange={setSelection} />
-        <FieldError
-          message={isOnline ? failure : t('transactions.statement.offline')}
-        />
-        <Button
-          label={t('transactions.statement.share')}
-          icon={Share2}
-          isBusy={mutation.isPending}
-          isDisabled={!isOnline}
-          onPress={() => mutation.mutate(range)}
-        />
-        <Button
-          label={t('common.cancel')}
-          variant="link"
-          onPress={handleClose}
-        />
       </Dialog>
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompact } from '../../../hooks';
 import { getLanguage } from '../../../locales';
-import { colors, spacing } from '../../../theme';
+import { colors, MAX_TIGHT_FONT_SCALE, spacing } from '../../../theme';
 import type { Totals } from '../../../types';
 import { formatDay, formatDayAs, formatRupees } from '../../../utils';
 import { Text } from '../../ui';
@@ -70,7 +70,7 @@ export const TotalsChart = memo(function TotalsBarChart({
             color="textSecondary"
             isCentered
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
             style={hasWeekdays ? styles.weekday : styles.bound}
           >
             {label}

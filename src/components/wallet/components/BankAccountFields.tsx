@@ -70,6 +70,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         control={control}
         name="holderName"
         label={t('wallet.addAccount.holder')}
+        requiredMessage={t('wallet.required.holder')}
         hint={t('wallet.addAccount.holderHint')}
         validator={validateHolderName}
         autoCapitalize="words"
@@ -81,6 +82,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         control={control}
         name="accountNumber"
         label={t('wallet.addAccount.number')}
+        requiredMessage={t('wallet.required.number')}
         validator={validateAccountNumber}
         keyboardType="numbers-and-punctuation"
         onChangeText={recheckRepeatedNumber}
@@ -91,6 +93,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         control={control}
         name="repeatedNumber"
         label={t('wallet.addAccount.repeatedNumber')}
+        requiredMessage={t('wallet.required.repeatedNumber')}
         validator={validateRequired}
         validate={checkNumbersMatch}
         keyboardType="numbers-and-punctuation"
@@ -101,6 +104,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         control={control}
         name="ifsc"
         label={t('wallet.account.ifsc')}
+        requiredMessage={t('wallet.required.ifsc')}
         hint={bankName ?? t('wallet.addAccount.ifscHint')}
         validator={validateIfsc}
         returnKeyType="done"

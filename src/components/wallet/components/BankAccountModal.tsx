@@ -6,7 +6,7 @@ import { useApi, useErrorText, useIsOnline } from '../../../hooks';
 import { showToast } from '../../../stores';
 import type { BankAccount } from '../../../types';
 import { formatBankAccount, formatDay, toDay } from '../../../utils';
-import { Button, DetailRow, Dialog, FieldError, Notice } from '../../ui';
+import { Button, DetailRow, Dialog, FormStatus, Notice } from '../../ui';
 import { useBankAccountsUpdater } from '../hooks/useBankAccounts';
 import { getAccountBadge } from '../utils/describeBankAccount';
 
@@ -90,33 +90,37 @@ export function BankAccountModal({ account, onHidden }: BankAccountModalProps) {
       }
       onClose={handleClose}
       onHidden={onHidden}
+      footer={
+        <>
+          <Button
+            label={t(
+              isConfirming
+                ? 'wallet.account.removeConfirm'
+                : 'wallet.account.remove'
+            )}
+            variant="destructive"
+            isBusy={removal.isPending}
+            isDisabled={isConfirming && !isOnline}
+            onPress={() =>
+              isConfirming ? removal.mutate() : setIsConfirming(true)
+            }
+          />
+          <Button
+            label={t(isConfirming ? 'common.cancel' : 'common.done')}
+            variant="link"
+            onPress={handleClose}
+          />
+        </>
+      }
     >
       {isConfirming ? (
-        <FieldError
-          message={isOnline ? failure : t('wallet.account.removeOffline')}
-          isCentered
+        <FormStatus
+          error={failure}
+          offlineMessage={t('wallet.account.removeOffline')}
         />
       ) : (
         <AccountDetails account={account} />
       )}
-      <Button
-        label={t(
-          isConfirming
-            ? 'wallet.account.removeConfirm'
-            : 'wallet.account.remove'
-        )}
-        variant="destructive"
-        isBusy={removal.isPending}
-        isDisabled={isConfirming && !isOnline}
-        onPress={() =>
-          isConfirming ? removal.mutate() : setIsConfirming(true)
-        }
-      />
-      <Button
-        label={t(isConfirming ? 'common.cancel' : 'common.done')}
-        variant="link"
-        onPress={handleClose}
-      />
     </Dialog>
   );
 }

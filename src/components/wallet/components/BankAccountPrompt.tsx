@@ -10,10 +10,10 @@ import { useBankAccounts } from '../hooks/useBankAccounts';
 export function BankAccountPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPaused = useWallet().data?.withdrawalsPaused;
+  const wallet = useWallet().data;
   const { data: accounts, isError, refetch } = useBankAccounts();
 
-  if (isPaused) {
+  if (wallet?.withdrawalsPaused) {
     return (
       <Notice
         icon={CirclePause}
@@ -27,7 +27,8 @@ export function BankAccountPrompt() {
     );
   }
   if (!accounts) {
-    return isError ? (
+    // Without a wallet, the screen already reports the failure.
+    return isError && wallet ? (
       <Notice
         icon={Landmark}
         message={t('wallet.blocked.loadFailed')}

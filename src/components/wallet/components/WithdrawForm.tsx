@@ -2,20 +2,18 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import { useIsOnline } from '../../../hooks';
 import { typography } from '../../../theme';
 import type { BankAccount } from '../../../types';
 import { formatBankAccount, formatRupees, parseRupees } from '../../../utils';
 import {
   Button,
-  FieldError,
   FormTextField,
   OptionPickerModal,
   SelectField,
 } from '../../ui';
-import type { WithdrawalDraft } from '../hooks/useCreateWithdrawal';
+import { findSelectedAccount } from '../utils/findSelectedAccount';
 import { validateWithdrawalAmount } from '../utils/validateWithdrawalAmount';
 
 export interface WithdrawFormValues {
@@ -28,7 +26,7 @@ interface WithdrawFormProps {
   form: UseFormReturn<WithdrawFormValues>;
   accounts: BankAccount[];
   availablePaise: number;
-  onSubmit: (draft: WithdrawalDraft) => void;
+  onSubmit: () => void;
 }
 
 export function WithdrawForm({
@@ -38,12 +36,11 @@ export function WithdrawForm({
   onSubmit,
 }: WithdrawFormProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { control } = form;
   const { errors } = useFormState({ control });
   const selectedId = useWatch({ control, name: 'bankAccountId' });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const account = accounts.find(({ id }) => id === selectedId) ?? accounts[0];
+  const account = findSelectedAccount(accounts, selectedId);
   const available = formatRupees(availablePaise);
 
   function checkBalance(amount: string) {
@@ -57,20 +54,13 @@ export function WithdrawForm({
     form.setValue('amount', available.slice(1), { shouldValidate: true });
   }
 
-  const handleContinue = form.handleSubmit(({ amount }) => {
-    const { paise } = parseRupees(amount);
-    if (isOnline && account && paise) {
-      Keyboard.dismiss();
-      onSubmit({ amountPaise: paise, bankAccountId: account.id });
-    }
-  });
-
   return (
     <>
       <FormTextField
         control={control}
         name="amount"
         label={t('wallet.withdraw.amount')}
+        requiredMessage={t('wallet.required.amount')}
         hint={t('wallet.withdraw.available', { amount: available })}
         icon={IndianRupee}
         validator={validateWithdrawalAmount}
@@ -79,7 +69,7 @@ export function WithdrawForm({
         autoComplete="off"
         returnKeyType="done"
         autoFocus
-        onSubmitEditing={() => handleContinue()}
+        onSubmitEditing={onSubmit}
         style={styles.amount}
         right={
           <Button
@@ -98,15 +88,6 @@ export function WithdrawForm({
           onPress={() => setIsPickerVisible(true)}
         />
       )}
-      <FieldError
-        message={isOnline ? errors.root?.message : t('wallet.blocked.offline')}
-      />
-      <Button
-        label={t('wallet.withdraw.continue')}
-        variant="secondary"
-        isDisabled={!isOnline || !account}
-        onPress={handleContinue}
-      />
       <OptionPickerModal
         isVisible={isPickerVisible}
         title={t('wallet.withdraw.chooseAccount')}

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useErrorText, useIsOnline } from '../../../hooks';
 import { ApiError, hasErrorCode } from '../../../services';
 import type { BankAccount, Withdrawal } from '../../../types';
-import { formatBankAccount, formatRupees } from '../../../utils';
-import { Button, Dialog, PinPad } from '../../ui';
+import { formatBankAccount, formatRupees, parseRupees } from '../../../utils';
+import { Button, Dialog, FormStatus, PinPad } from '../../ui';
 import { useCreateWithdrawal } from '../hooks/useCreateWithdrawal';
 import type { WithdrawalDraft } from '../hooks/useCreateWithdrawal';
+import { findSelectedAccount } from '../utils/findSelectedAccount';
 import { WithdrawForm } from './WithdrawForm';
 import type { WithdrawFormValues } from './WithdrawForm';
 
@@ -20,7 +22,7 @@ interface WithdrawModalProps {
   onClose: () => void;
 }
 
-/** One dialog for every step: the form, the PIN, and settling an attempt that got no response. */
+/** One dialog for every step: the form, the PIN, and settling an attempt that received no response. */
 export function WithdrawModal({
   isVisible,
   accounts,
@@ -60,7 +62,7 @@ export function WithdrawModal({
     if (hasErrorCode(error, 'wrong_pin')) {
       return;
     }
-    const isRefused = error instanceof ApiError && !error.isTransient;
+    const isRefused = !(error instanceof ApiError && error.isTransient);
     setDraft(undefined);
     setIsEditing(isRefused);
     if (hasErrorCode(error, 'request_conflict')) {
@@ -74,6 +76,15 @@ export function WithdrawModal({
     mutation.reset();
     setDraft(nextDraft);
   }
+
+  const handleContinue = form.handleSubmit(({ amount, bankAccountId }) => {
+    const { paise } = parseRupees(amount);
+    const account = findSelectedAccount(accounts, bankAccountId);
+    if (isOnline && account && paise) {
+      Keyboard.dismiss();
+      askForPin({ amountPaise: paise, bankAccountId: account.id });
+    }
+  });
 
   function handleClose() {
     if (!mutation.isPending) {
@@ -113,6 +124,14 @@ export function WithdrawModal({
             account: formatBankAccount(account),
           })
         }
+        footer={
+          <Button
+            label={t('common.back')}
+            variant="link"
+            isDisabled={isBusy}
+            onPress={() => setDraft(undefined)}
+          />
+        }
       >
         <PinPad
           isRaised
@@ -124,12 +143,6 @@ export function WithdrawModal({
               { onSuccess: closeWithOutcome, onError: handleError }
             )
           }
-        />
-        <Button
-          label={t('common.back')}
-          variant="link"
-          isDisabled={isBusy}
-          onPress={() => setDraft(undefined)}
         />
       </Dialog>
     );
@@ -143,18 +156,21 @@ export function WithdrawModal({
         message={t('wallet.withdraw.applied.message', {
           amount: formatRupees(appliedWithdrawal.amountPaise),
         })}
-      >
-        <Button
-          label={t('transactions.detail.viewWithdrawal')}
-          variant="secondary"
-          onPress={() => closeWithOutcome(appliedWithdrawal)}
-        />
-        <Button
-          label={t('wallet.withdraw.applied.another')}
-          variant="link"
-          onPress={resetWithdrawal}
-        />
-      </Dialog>
+        footer={
+          <>
+            <Button
+              label={t('transactions.detail.viewWithdrawal')}
+              variant="secondary"
+              onPress={() => closeWithOutcome(appliedWithdrawal)}
+            />
+            <Button
+              label={t('wallet.withdraw.applied.another')}
+              variant="link"
+              onPress={resetWithdrawal}
+            />
+          </>
+        }
+      />
     );
   }
 
@@ -166,36 +182,56 @@ export function WithdrawModal({
         message={t('wallet.withdraw.unconfirmed.message', {
           amount: formatRupees(unconfirmedAttempt.amountPaise),
         })}
-      >
-        <Button
-          label={t('common.tryAgain')}
-          variant="secondary"
-          isDisabled={!isOnline}
-          onPress={() => askForPin(unconfirmedAttempt)}
-        />
-        <Button
-          label={t('wallet.withdraw.unconfirmed.change')}
-          variant="neutral"
-          onPress={() => setIsEditing(true)}
-        />
-        <Button
-          label={t('wallet.withdraw.unconfirmed.later')}
-          variant="link"
-          onPress={onClose}
-        />
-      </Dialog>
+        footer={
+          <>
+            <Button
+              label={t('common.tryAgain')}
+              variant="secondary"
+              isDisabled={!isOnline}
+              onPress={() => askForPin(unconfirmedAttempt)}
+            />
+            <Button
+              label={t('wallet.withdraw.unconfirmed.change')}
+              variant="neutral"
+              onPress={() => setIsEditing(true)}
+            />
+            <Button
+              label={t('wallet.withdraw.unconfirmed.later')}
+              variant="link"
+              onPress={onClose}
+            />
+          </>
+        }
+      />
     );
   }
 
   return (
-    <Dialog {...dialogProps} title={t('wallet.withdraw.title')}>
+    <Dialog
+      {...dialogProps}
+      title={t('wallet.withdraw.title')}
+      footer={
+        <>
+          <FormStatus
+            error={form.formState.errors.root?.message}
+            offlineMessage={t('wallet.blocked.offline')}
+          />
+          <Button
+            label={t('wallet.withdraw.continue')}
+            variant="secondary"
+            isDisabled={!isOnline || accounts.length === 0}
+            onPress={handleContinue}
+          />
+          <Button label={t('common.cancel')} variant="link" onPress={onClose} />
+        </>
+      }
+    >
       <WithdrawForm
         form={form}
         accounts={accounts}
         availablePaise={availablePaise}
-        onSubmit={askForPin}
+        onSubmit={() => handleContinue()}
       />
-      <Button label={t('common.cancel')} variant="link" onPress={onClose} />
     </Dialog>
   );
 }
