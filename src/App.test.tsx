@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { CACHE_STORAGE_KEY } from './services/cache/persistence';
 import { storage } from './services/storage';
@@ -33,6 +34,15 @@ test('authenticates the socket with its first message', async () => {
   const { url, sentMessages } = FakeWebSocket.getLatest();
   expect(url).toBe('wss://api.bohni.test/live');
   expect(sentMessages).toEqual([{ type: 'auth', token: SESSION_TOKEN }]);
+});
+
+test('closes the socket in the background, where Android pauses timers', async () => {
+  await renderApp();
+  await connectSocket();
+
+  await act(async () => focusManager.setFocused(false));
+
+  expect(FakeWebSocket.getLatest().isClosed).toBe(true);
 });
 
 test('clears the token after a 401', async () => {

@@ -27,18 +27,18 @@ test('shifts a day across a year', () => {
 });
 
 test.each([
-  ['2027-01-09T18:40:00Z', '12:10 am'],
-  ['2027-01-10T06:30:00Z', '12:00 pm'],
-  ['2027-01-10T15:35:00Z', '9:05 pm'],
+  ['2027-01-09T18:40:00Z', '12:10\u00a0am'],
+  ['2027-01-10T06:30:00Z', '12:00\u00a0pm'],
+  ['2027-01-10T15:35:00Z', '9:05\u00a0pm'],
 ])('formats %s as %s', (timestamp, expected) => {
   expect(formatTime(timestamp)).toBe(expected);
 });
 
 test.each([
-  ['2027-01-10T05:11:00Z', 'Today, 10:41 am'],
-  ['2027-01-09T05:11:00Z', 'Yesterday, 10:41 am'],
-  ['2027-01-02T05:11:00Z', '2 Jan, 10:41 am'],
-  ['2026-12-30T05:11:00Z', '30 Dec 2026, 10:41 am'],
+  ['2027-01-10T05:11:00Z', 'Today, 10:41\u00a0am'],
+  ['2027-01-09T05:11:00Z', 'Yesterday, 10:41\u00a0am'],
+  ['2027-01-02T05:11:00Z', '2 Jan, 10:41\u00a0am'],
+  ['2026-12-30T05:11:00Z', '30 Dec 2026, 10:41\u00a0am'],
 ])('names the day of %s in "%s"', (timestamp, expected) => {
   expect(formatDateTime(timestamp)).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import {
   createFakeServer,
   createRefusal,
@@ -162,4 +162,16 @@ test('translates a field error when the language changes', async () => {
   await user.press(screen.getByRole('button', { name: /^Change language/ }));
 
   expect(await screen.findByText('अपना पासवर्ड डालें।')).toBeOnTheScreen();
+});
+
+test('has no back button after the keyboard was used on another screen', async () => {
+  const { user } = await renderApp({ isSignedIn: false });
+  await user.press(screen.getByRole('button', { name: /^Register/ }));
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });

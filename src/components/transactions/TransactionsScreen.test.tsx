@@ -64,6 +64,15 @@ test('sends the date preset, status and trimmed search together', async () => {
   );
 });
 
+test('opens the custom dates once the date picker is dismissed', async () => {
+  const { user } = await renderApp({ tab });
+  await user.press(await findButton('Date'));
+
+  await user.press(await screen.findByRole('radio', { name: 'Choose dates' }));
+
+  expect(await findButton('Show transactions')).toBeOnTheScreen();
+});
+
 test("heads a day with the server's total, which covers rows not yet loaded", async () => {
   const days = [{ date: getToday(), amountPaise: 642_500, count: 23 }];
   const server = createServerWith([buildTransaction()]).on('get', '/totals', {

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { storage } from '../../../services/storage';
 import {
   loadWithdrawalAttempt,
   saveWithdrawalAttempt,
@@ -181,6 +182,17 @@ test('stores the attempt, without the PIN, before it sends the request', async (
     amountPaise: 30_000,
     bankAccountId: 'bank-account-1',
   });
+});
+
+test('sends nothing when the attempt cannot be stored', async () => {
+  const server = await openDialog();
+  const setItem = jest.spyOn(storage, 'setItem');
+  setItem.mockRejectedValue(new Error('The disk is full'));
+
+  await withdraw('300');
+
+  await screen.findByRole('alert').finally(() => setItem.mockRestore());
+  expect(listSent(server, 'requestId')).toEqual([]);
 });
 
 test('retries an attempt stored before a restart with its requestId', async () => {
