@@ -4,6 +4,7 @@ export { OtpEntry } from './components/OtpEntry';
 export { SignOutDialog } from './components/SignOutDialog';
 export { useAccountFields } from './hooks/useAccountFields';
 export { useAccountForm } from './hooks/useAccountForm';
+export type { AccountForm } from './hooks/useAccountForm';
 export { useOpenWebPage } from './hooks/useOpenWebPage';
 export { usePinConfirmedForm } from './hooks/usePinConfirmedForm';
 export { pinSetupScreens, signedOutScreens } from './routes';

@@ -1,23 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import {
-  useApi,
-  useDiscardGuard,
-  useErrorText,
-  useIsOnline,
-} from '../../hooks';
+import { useDiscardGuard, useIsOnline } from '../../hooks';
 import type { ScreenProps } from '../../navigation/types';
-import { hasErrorCode } from '../../services';
 import { showToast } from '../../stores';
 import {
   formatBankAccount,
   normalizeAccountNumber,
   normalizeIfsc,
 } from '../../utils';
+import { usePinConfirmedForm } from '../auth';
 import {
   Button,
   DiscardChangesDialog,
@@ -28,72 +19,30 @@ import {
 } from '../ui';
 import { BankAccountFields } from './components/BankAccountFields';
 import type { BankAccountFormValues } from './components/BankAccountFields';
-import { useBankAccountsUpdater } from './hooks/useBankAccounts';
+import { useAddBankAccount } from './hooks/useBankAccounts';
 
-function normalizeValues(values: BankAccountFormValues) {
-  return {
-    holderName: values.holderName.trim(),
-    accountNumber: normalizeAccountNumber(values.accountNumber),
-    ifsc: normalizeIfsc(values.ifsc),
-  };
+function formatTypedAccount({ accountNumber, ifsc }: BankAccountFormValues) {
+  return formatBankAccount({
+    ifsc: normalizeIfsc(ifsc),
+    accountLast4: normalizeAccountNumber(accountNumber).slice(-4),
+  });
 }
 
 export function AddBankAccountScreen({
   navigation,
 }: ScreenProps<'AddBankAccount'>) {
   const { t } = useTranslation();
-  const { describeError, setFormErrors } = useErrorText();
-  const api = useApi();
   const isOnline = useIsOnline();
-  const updateAccounts = useBankAccountsUpdater();
-  const form = useForm<BankAccountFormValues>({
-    mode: 'onTouched',
-    defaultValues: {
-      holderName: '',
-      accountNumber: '',
-      repeatedNumber: '',
-      ifsc: '',
-    },
-  });
-  const { errors, isDirty } = form.formState;
-  const { allowLeaving, dialogProps } = useDiscardGuard(isDirty);
-  const [isPinVisible, setIsPinVisible] = useState(false);
-  const [accountName, setAccountName] = useState('');
-
-  const mutation = useMutation({
-    mutationFn: (pin: string) =>
-      api.post('/bank-accounts', {
-        body: { ...normalizeValues(form.getValues()), pin },
-      }),
-    onSuccess: (account) => {
-      // A live event may have listed it already.
-      updateAccounts((accounts) =>
-        accounts.some(({ id }) => id === account.id)
-          ? accounts
-          : [account, ...accounts]
-      );
-      setIsPinVisible(false);
-    },
-    onError: (error) => {
-      if (!hasErrorCode(error, 'wrong_pin')) {
-        setIsPinVisible(false);
-        setFormErrors(form, error);
-      }
-    },
-  });
-
-  const handleSubmit = form.handleSubmit((values) => {
-    const { accountNumber, ifsc } = normalizeValues(values);
-    Keyboard.dismiss();
-    mutation.reset();
-    setAccountName(
-      formatBankAccount({ ifsc, accountLast4: accountNumber.slice(-4) })
-    );
-    setIsPinVisible(isOnline);
-  });
+  const addAccount = useAddBankAccount();
+  const form = usePinConfirmedForm<BankAccountFormValues>(
+    { holderName: '', accountNumber: '', repeatedNumber: '', ifsc: '' },
+    (values, pin) => addAccount.mutateAsync({ ...values, pin }),
+    'onTouched'
+  );
+  const { allowLeaving, dialogProps } = useDiscardGuard(form.isDirty);
 
   function handlePinHidden() {
-    if (mutation.isSuccess) {
+    if (addAccount.isSuccess) {
       showToast(t('wallet.addAccount.added'));
       allowLeaving();
       navigation.goBack();
@@ -106,26 +55,24 @@ export function AddBankAccountScreen({
       footer={
         <>
           <FormStatus
-            error={errors.root?.message}
+            error={form.rootError}
             offlineMessage={t('wallet.addAccount.offline')}
           />
           <Button
             label={t('wallet.addAccount.submit')}
             isDisabled={!isOnline}
-            onPress={handleSubmit}
+            onPress={form.submit}
           />
         </>
       }
     >
-      <BankAccountFields form={form} onSubmit={() => handleSubmit()} />
+      <BankAccountFields form={form} />
       <Notice icon={ShieldCheck} message={t('wallet.addAccount.privacy')} />
       <PinModal
-        isVisible={isPinVisible}
-        message={t('wallet.addAccount.pinMessage', { account: accountName })}
-        error={mutation.error ? describeError(mutation.error) : undefined}
-        isBusy={mutation.isPending || mutation.isSuccess}
-        onSubmit={(pin) => mutation.mutate(pin)}
-        onClose={() => setIsPinVisible(false)}
+        {...form.pinModalProps}
+        message={t('wallet.addAccount.pinMessage', {
+          account: formatTypedAccount(form.getValues()),
+        })}
         onHidden={handlePinHidden}
       />
       <DiscardChangesDialog {...dialogProps} />

@@ -1,5 +1,5 @@
 import { useForm } from 'react-hook-form';
-import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Mode, Path } from 'react-hook-form';
 import { useErrorText, usePressLock } from '../../../hooks';
 
 /** What a SubmitButton needs to know about its form. */
@@ -10,12 +10,17 @@ export interface FormSubmission {
   submit: () => void;
 }
 
+export type AccountForm<Values extends FieldValues> = ReturnType<
+  typeof useAccountForm<Values>
+>;
+
 /** A form that submits once at a time, and shows a rejection of `onSubmit` beside its fields. */
 export function useAccountForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
-  onSubmit: (values: Values) => unknown
+  onSubmit: (values: Values) => unknown,
+  mode: Mode = 'onSubmit'
 ) {
-  const form = useForm<Values>({ defaultValues });
+  const form = useForm<Values>({ defaultValues, mode });
   const { setFormErrors } = useErrorText();
   const { errors, isDirty, isSubmitting } = form.formState;
 

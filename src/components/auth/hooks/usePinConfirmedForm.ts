@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Mode } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useErrorText } from '../../../hooks';
+import { useErrorText, useIsOnline } from '../../../hooks';
 import { hasErrorCode } from '../../../services';
 import { useAccountForm } from './useAccountForm';
 
@@ -13,11 +13,13 @@ import { useAccountForm } from './useAccountForm';
  */
 export function usePinConfirmedForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
-  onConfirm: (values: Values, pin: string) => Promise<unknown>
+  onConfirm: (values: Values, pin: string) => Promise<unknown>,
+  mode?: Mode
 ) {
   const { describeError, setFormErrors } = useErrorText();
+  const isOnline = useIsOnline();
   const [isVisible, setIsVisible] = useState(false);
-  const form = useAccountForm<Values>(defaultValues, openPinModal);
+  const form = useAccountForm<Values>(defaultValues, openPinModal, mode);
 
   const confirmation = useMutation({
     mutationFn: (pin: string) => onConfirm(form.getValues(), pin),
@@ -33,7 +35,8 @@ export function usePinConfirmedForm<Values extends FieldValues>(
   function openPinModal() {
     Keyboard.dismiss();
     confirmation.reset();
-    setIsVisible(true);
+    // The return key submits even while the button is disabled.
+    setIsVisible(isOnline);
   }
 
   const { error } = confirmation;
@@ -41,7 +44,8 @@ export function usePinConfirmedForm<Values extends FieldValues>(
     ...form,
     pinModalProps: {
       isVisible,
-      isBusy: confirmation.isPending,
+      // The keypad stays disabled while the dialog fades out.
+      isBusy: confirmation.isPending || confirmation.isSuccess,
       error: hasErrorCode(error, 'wrong_pin')
         ? describeError(error)
         : undefined,

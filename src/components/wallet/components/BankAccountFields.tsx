@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import {
@@ -11,6 +10,7 @@ import {
   validateIfsc,
   validateRequired,
 } from '../../../utils';
+import type { AccountForm } from '../../auth';
 import { FormTextField } from '../../ui';
 
 const validateHolderName = createTextValidator(120);
@@ -32,24 +32,15 @@ export interface BankAccountFormValues {
 }
 
 interface BankAccountFieldsProps {
-  form: UseFormReturn<BankAccountFormValues>;
-  onSubmit: () => void;
+  form: AccountForm<BankAccountFormValues>;
 }
 
-export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
+export function BankAccountFields({ form }: BankAccountFieldsProps) {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
+  const { control, focusOnReturn } = form;
   const bankName = findBankName(
     normalizeIfsc(useWatch({ control, name: 'ifsc' }))
   );
-
-  function getNextFieldProps(name: keyof BankAccountFormValues) {
-    return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(name),
-    } as const;
-  }
 
   function checkNumbersMatch(text: string, values: BankAccountFormValues) {
     return normalizeAccountNumber(text) ===
@@ -76,7 +67,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        {...getNextFieldProps('accountNumber')}
+        {...focusOnReturn('accountNumber')}
       />
       <FormTextField
         control={control}
@@ -87,7 +78,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         keyboardType="numbers-and-punctuation"
         onChangeText={recheckRepeatedNumber}
         {...codeInputProps}
-        {...getNextFieldProps('repeatedNumber')}
+        {...focusOnReturn('repeatedNumber')}
       />
       <FormTextField
         control={control}
@@ -98,7 +89,7 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         validate={checkNumbersMatch}
         keyboardType="numbers-and-punctuation"
         {...codeInputProps}
-        {...getNextFieldProps('ifsc')}
+        {...focusOnReturn('ifsc')}
       />
       <FormTextField
         control={control}
@@ -107,9 +98,8 @@ export function BankAccountFields({ form, onSubmit }: BankAccountFieldsProps) {
         requiredMessage={t('wallet.required.ifsc')}
         hint={bankName ?? t('wallet.addAccount.ifscHint')}
         validator={validateIfsc}
-        returnKeyType="done"
-        onSubmitEditing={onSubmit}
         {...codeInputProps}
+        {...form.submitOnReturn}
       />
     </>
   );

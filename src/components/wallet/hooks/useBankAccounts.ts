@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApiQueries, useFallbackPollInterval } from '../../../hooks';
-import type { BankAccount } from '../../../types';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi, useApiQueries, useFallbackPollInterval } from '../../../hooks';
+import type { BankAccount, Schemas } from '../../../types';
+import { normalizeAccountNumber, normalizeIfsc } from '../../../utils';
 
 /** The owner's accounts. A verification's result is polled for while the socket is down. */
 export function useBankAccounts() {
@@ -27,4 +28,27 @@ export function useBankAccountsUpdater() {
     );
     void queryClient.invalidateQueries({ queryKey });
   };
+}
+
+export function useAddBankAccount() {
+  const api = useApi();
+  const updateAccounts = useBankAccountsUpdater();
+  return useMutation({
+    mutationFn: (request: Schemas['AddBankAccountRequest']) =>
+      api.post('/bank-accounts', {
+        body: {
+          holderName: request.holderName.trim(),
+          accountNumber: normalizeAccountNumber(request.accountNumber),
+          ifsc: normalizeIfsc(request.ifsc),
+          pin: request.pin,
+        },
+      }),
+    onSuccess: (account) =>
+      // A live event may have listed it already.
+      updateAccounts((accounts) =>
+        accounts.some(({ id }) => id === account.id)
+          ? accounts
+          : [account, ...accounts]
+      ),
+  });
 }
