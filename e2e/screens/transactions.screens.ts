@@ -1,11 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { expect, test } from '../support';
-import {
-  fundWallet,
-  matchApiPath,
-  openTab,
-  pressButton,
-} from '../support/money';
+import { matchApiPath } from '../support/network';
+import { openTab, pressButton } from '../support/page';
+import { fundWallet } from '../support/wallet';
 
 test('history, filters and statement', async ({
   app,

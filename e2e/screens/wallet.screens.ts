@@ -1,12 +1,7 @@
 import { expect, test } from '../support';
-import {
-  dropNextResponse,
-  fundWallet,
-  getVisible,
-  matchApiPath,
-  openTab,
-  pressButton,
-} from '../support/money';
+import { dropNextResponse, matchApiPath } from '../support/network';
+import { getVisible, openTab, pressButton } from '../support/page';
+import { fundWallet } from '../support/wallet';
 
 test('adding a bank account', async ({
   app,

@@ -6,6 +6,7 @@ import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useUnreadReplyCount } from '../components/support';
 import { Text } from '../components/ui';
 import { useIsKeyboardVisible } from '../hooks';
 import {
@@ -28,6 +29,7 @@ const icons = {
 /** Tabs take the width that their labels need, so none is cut on a narrow phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const unreadCount = useUnreadReplyCount();
   if (useIsKeyboardVisible()) {
     return null;
   }
@@ -38,6 +40,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const name = route.name as keyof TabParamList;
         const Icon = icons[name];
         const isSelected = index === state.index;
+        const label = t(`common.tabs.${name}`);
+        const hasUnread = name === 'More' && unreadCount > 0;
         const color = isSelected ? 'textPrimary' : 'textSecondary';
 
         function handlePress() {
@@ -53,6 +57,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Pressable
             key={route.key}
             role="tab"
+            aria-label={
+              hasUnread
+                ? `${label}, ${t('more.unreadReplies', { count: unreadCount })}`
+                : label
+            }
             aria-selected={isSelected}
             onPress={handlePress}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
@@ -61,6 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={[styles.indicator, isSelected && styles.selectedIndicator]}
             >
               <Icon color={colors[color]} size={22} />
+              {hasUnread && <View style={styles.unreadDot} />}
             </View>
             <Text
               variant="captionStrong"
@@ -68,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               maxFontSizeMultiplier={MAX_TIGHT_FONT_SCALE}
               style={styles.label}
             >
-              {t(`common.tabs.${name}`)}
+              {label}
             </Text>
           </Pressable>
         );
@@ -103,5 +113,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   selectedIndicator: { backgroundColor: colors.border },
+  unreadDot: {
+    position: 'absolute',
+    top: 3,
+    right: 9,
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.link,
+  },
   label: { fontWeight: '500' },
 });

@@ -1,2 +1,3 @@
+export { useUnreadReplyCount } from './hooks/useUnreadReplyCount';
 export { supportScreens } from './routes';
 export type { SupportParamList } from './routes';

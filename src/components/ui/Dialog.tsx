@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
+  Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -41,6 +43,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : FADE_DURATION_MS;
   // onModalHide fires before iOS has dismissed the modal, and only iOS has onDismiss.
@@ -56,12 +59,22 @@ export function Dialog({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
+      // The default backdrop is an unnamed stop for screen readers, which have the dialog's buttons.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.8}
+      deviceWidth={width}
+      deviceHeight={height}
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
-      onBackdropPress={onClose}
+
       onBackButtonPress={onClose}
       {...hiddenProps}
       style={styles.modal}
@@ -105,6 +118,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   modal: { marginVertical: 0, marginHorizontal: spacing.screen },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   keyboardArea: {
     flex: 1,
     justifyContent: 'center',

@@ -33,7 +33,7 @@ export const common: Translation<typeof source> = {
     Collect: 'पैसे लें',
     Transactions: 'लेन-देन',
     Wallet: 'वॉलेट',
-    More: 'और',
+    More: 'मेन्यू',
   },
   offline: 'आप ऑफ़लाइन हैं।',
   offlineSince: 'आप ऑफ़लाइन हैं। आख़िरी अपडेट: {{time}}',

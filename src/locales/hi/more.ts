@@ -50,12 +50,12 @@ export const more: Translation<typeof source> = {
   },
   vpa: {
     title: 'UPI ID बदलें',
-    current: 'अभी की UPI ID',
+    current: 'मौजूदा UPI ID',
     new: 'नई UPI ID',
     printedQrs:
       'हम जाँचेंगे कि नई UPI ID आपकी है। पहले से छपे QR का पैसा इसी वॉलेट में आता रहेगा।',
     reprintQrs:
-      'हम जाँचेंगे कि नई UPI ID आपकी है। अभी की UPI ID की जाँच पूरी नहीं हुई है, इसलिए छपे हुए QR बदल दें।',
+      'हम जाँचेंगे कि नई UPI ID आपकी है। मौजूदा UPI ID की जाँच पूरी नहीं हुई है, इसलिए छपे हुए QR बदल दें।',
     pinMessage: 'UPI ID बदलकर {{vpa}} करने के लिए',
     saved: 'UPI ID बदल गई',
   },
@@ -66,7 +66,7 @@ export const more: Translation<typeof source> = {
     wrongNumber: 'नंबर गलत है? बदलें',
     verified: 'मोबाइल नंबर की जाँच पूरी हुई',
     changeTitle: 'मोबाइल नंबर बदलें',
-    current: 'अभी का नंबर',
+    current: 'मौजूदा नंबर',
     new: 'नया मोबाइल नंबर',
     newHint: 'इसे जाँचने के लिए हम कोड भेजेंगे',
     pinMessage: 'नंबर बदलकर {{mobile}} करने के लिए',
@@ -74,7 +74,7 @@ export const more: Translation<typeof source> = {
   },
   pin: {
     title: 'पिन बदलें',
-    currentTitle: 'अभी का पिन डालें',
+    currentTitle: 'मौजूदा पिन डालें',
     currentMessage: 'इसके बाद नया पिन चुनेंगे।',
     newTitle: 'नया पिन चुनें',
     newMessage: 'ऐसे 4 अंक चुनें जो कोई आसानी से जान न सके।',
@@ -84,7 +84,7 @@ export const more: Translation<typeof source> = {
   },
   password: {
     title: 'पासवर्ड बदलें',
-    current: 'अभी का पासवर्ड',
+    current: 'मौजूदा पासवर्ड',
     otherPhones: 'इस फ़ोन पर आप साइन इन रहेंगे। आपके बाकी फ़ोन साइन आउट हो जाएँगे।',
     saved: 'पासवर्ड बदल गया',
   },

@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useApiQueries, useMe } from '../../../hooks';
 import { flattenPages } from '../../../services';
+import { useUnreadReplyCount } from '../../support';
 import { Badge, ListRow } from '../../ui';
 import { SettingsSection } from './SettingsSection';
 
@@ -18,18 +19,12 @@ export function BusinessSection() {
     select: flattenPages,
     enabled: isOwner,
   });
-  const tickets = useInfiniteQuery({
-    ...queries.tickets(),
-    select: flattenPages,
-  });
+  const unreadCount = useUnreadReplyCount();
 
   // A count of the loaded pages alone would be too low.
   const cashierCount = staff.hasNextPage
     ? 0
     : staff.data?.filter(({ active }) => active).length;
-  const unreadCount = tickets.data?.filter(
-    ({ hasUnreadReply }) => hasUnreadReply
-  ).length;
 
   return (
     <SettingsSection title={t('more.sections.business')}>

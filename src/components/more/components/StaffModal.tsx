@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText, useIsOnline } from '../../../hooks';
 import { showToast } from '../../../stores';
 import type { User } from '../../../types';
-import { Button, Dialog, FieldError } from '../../ui';
+import { Button, Dialog, FormStatus } from '../../ui';
 import type { ButtonVariant } from '../../ui';
 import { useStaffAction } from '../hooks/staffMutations';
 import type { StaffAction } from '../hooks/staffMutations';
@@ -63,7 +63,10 @@ export function StaffModal({ isVisible, cashier, onClose }: StaffModalProps) {
       onHidden={reset}
       footer={
         <>
-          {error && <FieldError message={describeError(error)} isCentered />}
+          <FormStatus
+            error={error ? describeError(error) : undefined}
+            offlineMessage={t('auth.needsConnection')}
+          />
           {actionsByStatus[status].map((action) => (
             <Button
               key={action}

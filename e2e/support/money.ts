@@ -1,3 +1,0 @@
-export { dropNextResponse, matchApiPath } from './network';
-export { getVisible, openTab, pressButton } from './page';
-export { fundWallet } from './wallet';
