@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   balanceSkeleton: { marginVertical: spacing.sm },
   figures: {
     alignSelf: 'stretch',
-    marginHorizontal: -spacing.md,
+    marginHorizontal: -spacing.screen,
     marginTop: spacing.md,
     paddingTop: spacing.md,
     flexDirection: 'row',

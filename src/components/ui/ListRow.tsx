@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  labels: { flex: 1 },
+  // The gap makes two lines as tall as an amount over a Badge, so rows keep one height.
+  labels: { flex: 1, gap: 2 },
   value: { maxWidth: '50%' },
   right: { alignItems: 'flex-end' },
 });
