@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -69,7 +69,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  // The navigator's theme paints the background.
+  screen: { flex: 1 },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.screen,

@@ -68,6 +68,12 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
 
   return (
     <View style={styles.screen}>
+      {/* Behind the screen, so that it never covers the amount. */}
+      {!warning && !isMotionReduced && (
+        <View aria-hidden style={styles.confetti}>
+          <Confetti colors={CONFETTI_COLORS} />
+        </View>
+      )}
       <Screen
         footer={
           <>
@@ -126,11 +132,6 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
         )}
         {isCompact && receiptButton}
       </Screen>
-      {!warning && !isMotionReduced && (
-        <View aria-hidden style={styles.confetti}>
-          <Confetti colors={CONFETTI_COLORS} />
-        </View>
-      )}
     </View>
   );
 }
