@@ -3,6 +3,7 @@ export { useCopyToClipboard } from './useCopyToClipboard';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useErrorText } from './useErrorText';
 export { useFallbackPollInterval } from './useFallbackPollInterval';
+export { useFocusedOnlyOptions } from './useFocusedOnlyOptions';
 export { useIsCompact } from './useIsCompact';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useIsOnline } from './useIsOnline';

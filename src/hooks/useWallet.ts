@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { useFocusedOnlyOptions } from './useFocusedOnlyOptions';
 import { useApiQueries } from './useRuntime';
 
 export function useWallet() {
-  return useQuery(useApiQueries().wallet());
+  return useQuery({ ...useApiQueries().wallet(), ...useFocusedOnlyOptions() });
 }

@@ -17,7 +17,7 @@ export function TransactionsScreen({
 }: BottomTabScreenProps<TabParamList, 'Transactions'>) {
   const { t } = useTranslation();
   const { isOwner } = useMe();
-  const { values, filters, updateValues, clearValues } =
+  const { values, filters, clearCount, setSearch, updateValues, clearValues } =
     useTransactionFilters();
   const showToday = route.params?.showToday;
 
@@ -41,7 +41,12 @@ export function TransactionsScreen({
       }
       isScrollable={false}
     >
-      <FilterBar values={values} onChange={updateValues} />
+      <FilterBar
+        key={clearCount}
+        values={values}
+        onChange={updateValues}
+        onSearch={setSearch}
+      />
       <TransactionList
         // Other filters make another list, which starts at its top.
         key={hashKey(queryKeys.transactions(filters))}

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,8 @@ import { QueryFallback } from './QueryFallback';
 // FlashList keeps the first visible item still when rows arrive above it. At the
 // top of the list this item takes that role, so that new rows come into view.
 const TOP_ANCHOR = 'topAnchor';
+// A fast scroll leaves over a hundred spare rows mounted, and a new row at the top refills them all.
+const RECYCLE_POOL_SIZE = 8;
 
 type PagedQuery = UseInfiniteQueryResult<unknown>;
 
@@ -24,14 +26,39 @@ interface PagedListProps<Row> {
   query: PagedQuery;
   /** A string is the key of a section, and starts a new card. */
   items: readonly (Row | string)[];
+  /** In a live list, keep this and the next two functions stable: a new one renders every row. */
   getRowKey: (row: Row) => string;
-  /** Return a memoized component: it is called again whenever `items` changes. */
   renderRow: (row: Row) => ReactNode;
   renderSectionHeader?: (sectionKey: string) => ReactElement;
   header?: ReactNode;
   emptyState: ReactNode;
   onRefresh: () => Promise<unknown>;
   testID: string;
+}
+
+interface CardRowProps<Row> {
+  row: Row;
+  renderRow: (row: Row) => ReactNode;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CardRow<Row>({ row, renderRow, isFirst, isLast }: CardRowProps<Row>) {
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {renderRow(row)}
+      <View style={isLast && styles.hidden}>
+        <Divider />
+      </View>
+    </View>
+  );
+}
+
+// A new row changes every index, and so calls renderItem for every row. The cast restores the type parameter.
+const MemoizedCardRow = memo(CardRow) as typeof CardRow;
+
+function getItemType(item: unknown) {
+  return typeof item;
 }
 
 function NextPageStatus({ query }: { query: PagedQuery }) {
@@ -81,26 +108,29 @@ export function PagedList<Row extends object>({
     [items]
   );
 
-  function renderItem({ item, index }: { item: Row | string; index: number }) {
-    if (item === TOP_ANCHOR) {
-      return <View style={styles.anchor} />;
-    }
-    if (typeof item === 'string') {
-      return renderSectionHeader?.(item) ?? null;
-    }
-    const isFirst = typeof data[index - 1] !== 'object';
-    const isLast = typeof data[index + 1] !== 'object';
-    return (
-      <View
-        style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-      >
-        {renderRow(item)}
-        <View style={isLast && styles.hidden}>
-          <Divider />
-        </View>
-      </View>
-    );
-  }
+  const renderItem = useCallback(
+    ({ item, index }: { item: Row | string; index: number }) => {
+      if (item === TOP_ANCHOR) {
+        return <View style={styles.anchor} />;
+      }
+      if (typeof item === 'string') {
+        return renderSectionHeader?.(item) ?? null;
+      }
+      return (
+        <MemoizedCardRow
+          row={item}
+          renderRow={renderRow}
+          isFirst={typeof data[index - 1] !== 'object'}
+          isLast={typeof data[index + 1] !== 'object'}
+        />
+      );
+    },
+    [data, renderRow, renderSectionHeader]
+  );
+  const getItemKey = useCallback(
+    (item: Row | string) => (typeof item === 'string' ? item : getRowKey(item)),
+    [getRowKey]
+  );
 
   async function loadNextPage() {
     // Without cancelRefetch, a call during a refetch joins it and adds no page.
@@ -116,10 +146,9 @@ export function PagedList<Row extends object>({
       ref={listRef}
       data={data}
       renderItem={renderItem}
-      keyExtractor={(item) =>
-        typeof item === 'string' ? item : getRowKey(item)
-      }
-      getItemType={(item) => typeof item}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       onEndReached={query.hasNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ export function PinPad({
   const [pin, setPin] = useState('');
   const filledCount = isBusy ? PIN_LENGTH : pin.length;
 
-  function handleKeyPress(key: KeypadKey) {
+  function applyKey(key: KeypadKey) {
     const nextPin = key === 'backspace' ? pin.slice(0, -1) : pin + key;
     if (nextPin.length < PIN_LENGTH) {
       setPin(nextPin);
@@ -41,6 +41,17 @@ export function PinPad({
     setPin('');
     onComplete(nextPin);
   }
+
+  // Stable handlers keep the twelve keys from rendering with each digit.
+  const keyHandlerRef = useRef(applyKey);
+  useLayoutEffect(() => {
+    keyHandlerRef.current = applyKey;
+  });
+  const handleKeyPress = useCallback(
+    (key: KeypadKey) => keyHandlerRef.current(key),
+    []
+  );
+  const handleClear = useCallback(() => setPin(''), []);
 
   return (
     <View style={styles.pad}>
@@ -72,7 +83,7 @@ export function PinPad({
       </View>
       <Keypad
         onKeyPress={handleKeyPress}
-        onClear={() => setPin('')}
+        onClear={handleClear}
         isDisabled={isBusy || isDisabled}
         isRaised={isRaised}
       />

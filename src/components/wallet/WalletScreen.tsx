@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   useApiQueries,
+  useFocusedOnlyOptions,
   useIsOnline,
   useMe,
   useRefresh,
@@ -12,6 +13,7 @@ import {
 } from '../../hooks';
 import { flattenPages, queryKeys } from '../../services';
 import { spacing } from '../../theme';
+import type { LedgerEntry } from '../../types';
 import {
   EmptyState,
   PagedList,
@@ -25,6 +27,14 @@ import { BankAccountsSection } from './components/BankAccountsSection';
 import { LedgerRow } from './components/LedgerRow';
 import { WalletSummary } from './components/WalletSummary';
 import { WithdrawButton } from './components/WithdrawButton';
+
+function getEntryKey(entry: LedgerEntry) {
+  return entry.transactionId;
+}
+
+function renderEntry(entry: LedgerEntry) {
+  return <LedgerRow {...entry} />;
+}
 
 function OwnerSections() {
   const { t } = useTranslation();
@@ -62,6 +72,7 @@ export function WalletScreen() {
   const walletQuery = useWallet();
   const ledgerQuery = useInfiniteQuery({
     ...useApiQueries().ledger(),
+    ...useFocusedOnlyOptions(),
     select: flattenPages,
   });
   const handleRefresh = useRefresh(
@@ -86,8 +97,8 @@ export function WalletScreen() {
       <PagedList
         query={ledgerQuery}
         items={ledgerQuery.data ?? []}
-        getRowKey={(entry) => entry.transactionId}
-        renderRow={(entry) => <LedgerRow {...entry} />}
+        getRowKey={getEntryKey}
+        renderRow={renderEntry}
         header={
           <View style={styles.header}>
             <WalletSummary />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,23 +9,20 @@ import {
 } from '../../../hooks';
 import { spacing } from '../../../theme';
 import {
-  countCharacters,
   formatRupees,
   parseRupees,
   validateCollectionAmount,
 } from '../../../utils';
-import { Button, FieldError, Keypad, Text, TextField } from '../../ui';
+import { Button, FieldError, Keypad, Text } from '../../ui';
 import type { KeypadKey } from '../../ui';
 import {
   clearAmount,
   pressAmountKey,
   reserveRequestId,
-  setNote,
   useCollectionDraft,
 } from '../hooks/useCollectionDraft';
 import { AmountDisplay } from './AmountDisplay';
-
-const MAX_NOTE_LENGTH = 50;
+import { isNoteTooLong, NoteField } from './NoteField';
 
 // Android's back button hides the keyboard but leaves the note focused.
 function handleKeyPress(key: KeypadKey) {
@@ -54,11 +50,9 @@ export function AmountForm() {
     amountCode && isAmountErrorShown
       ? describeFieldError(amountCode)
       : undefined;
-  const noteLength = countCharacters(note.trim());
-  const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
 
   function handleSubmit() {
-    if (amountCode || isNoteTooLong) {
+    if (amountCode || isNoteTooLong(note)) {
       setSubmittedText(amountText);
       return;
     }
@@ -80,32 +74,7 @@ export function AmountForm() {
           </Text>
         )}
       </View>
-      <TextField
-        variant="filled"
-        icon={Pencil}
-        label={t('collect.note.label')}
-        placeholder={t('collect.note.placeholder')}
-        value={note}
-        onChangeText={setNote}
-        returnKeyType="done"
-        autoComplete="off"
-        error={
-          isNoteTooLong
-            ? t('collect.note.tooLong', { maxLength: MAX_NOTE_LENGTH })
-            : undefined
-        }
-        right={
-          note !== '' && (
-            <Text
-              variant="caption"
-              color={isNoteTooLong ? 'danger' : 'textSecondary'}
-              isTabular
-            >
-              {noteLength}/{MAX_NOTE_LENGTH}
-            </Text>
-          )
-        }
-      />
+      <NoteField note={note} />
       {!isKeyboardVisible && (
         <Keypad
           hasDecimalPoint

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { useTranslation } from 'react-i18next';
-import { useApiQueries, useIsOnline, useWallet } from '../../../hooks';
+import {
+  useApiQueries,
+  useFocusedOnlyOptions,
+  useIsOnline,
+  useWallet,
+} from '../../../hooks';
 import { TransactionRow } from '../../transactions';
 import { Card, EmptyState, QueryFallback, SectionHeader } from '../../ui';
 
@@ -13,7 +18,10 @@ export function RecentTransactions() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasWallet = useWallet().data !== undefined;
-  const query = useInfiniteQuery(useApiQueries().transactions());
+  const query = useInfiniteQuery({
+    ...useApiQueries().transactions(),
+    ...useFocusedOnlyOptions(),
+  });
   const transactions = query.data?.pages[0]?.items.slice(0, ROW_COUNT);
 
   // Without a wallet, TodayBalance already reports the failure.

@@ -1,56 +1,28 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMe } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { IconButton, TextField } from '../../ui';
 import type { FilterValues } from '../hooks/useTransactionFilters';
 import { DateFilter } from './DateFilter';
 import { OptionFilter } from './OptionFilter';
+import { SearchField } from './SearchField';
 
-const MAX_SEARCH_LENGTH = 100;
 const STATUSES = ['success', 'pending', 'failed'] as const;
 const TYPES = ['collection', 'withdrawal', 'reversal', 'fee'] as const;
 
 interface FilterBarProps {
   values: FilterValues;
   onChange: (changes: Partial<FilterValues>) => void;
+  onSearch: (search: string) => void;
 }
 
-export function FilterBar({ values, onChange }: FilterBarProps) {
+export function FilterBar({ values, onChange, onSearch }: FilterBarProps) {
   const { t } = useTranslation();
   const { isOwner } = useMe();
 
   return (
     <View style={styles.bar}>
-      <TextField
-        variant="filled"
-        label={t('transactions.search.label')}
-        placeholder={t('transactions.search.placeholder')}
-        icon={Search}
-        value={values.searchText}
-        onChangeText={(searchText) => onChange({ searchText })}
-        maxLength={MAX_SEARCH_LENGTH}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="search"
-        containerStyle={styles.search}
-        style={styles.searchInput}
-        right={
-          values.searchText !== '' && (
-            <IconButton
-              icon={X}
-              label={t('transactions.search.clear')}
-              variant="plain"
-              color="textSecondary"
-              onPress={() => onChange({ searchText: '' })}
-              style={styles.clear}
-            />
-          )
-        }
-      />
+      <SearchField onSearch={onSearch} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -90,8 +62,5 @@ export function FilterBar({ values, onChange }: FilterBarProps) {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.xs, gap: spacing.sm },
-  search: { marginHorizontal: spacing.screen },
-  searchInput: { paddingRight: 0 },
-  clear: { marginRight: -spacing.md },
   chips: { paddingHorizontal: spacing.screen, gap: spacing.sm },
 });

@@ -1,7 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApiQueries, useIsOnline, useToday } from '../../../hooks';
+import {
+  useApiQueries,
+  useFocusedOnlyOptions,
+  useIsOnline,
+  useToday,
+} from '../../../hooks';
 import { spacing } from '../../../theme';
 import { formatRupees } from '../../../utils';
 import { Card, Notice, Skeleton, Text } from '../../ui';
@@ -16,11 +22,16 @@ interface TotalsCardProps {
 }
 
 /** The successful collections of a date range. */
-export function TotalsCard({ selection }: TotalsCardProps) {
+export const TotalsCard = memo(function RangeTotalsCard({
+  selection,
+}: TotalsCardProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const range = resolveRange(selection, useToday());
-  const query = useQuery(useApiQueries().totals(range));
+  const query = useQuery({
+    ...useApiQueries().totals(range),
+    ...useFocusedOnlyOptions(),
+  });
   const totals = query.data;
   const isSingleDay = range.from === range.to;
 
@@ -67,7 +78,7 @@ export function TotalsCard({ selection }: TotalsCardProps) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQueries, useMe, useRefresh, useToday } from '../../../hooks';
+import {
+  useApiQueries,
+  useFocusedOnlyOptions,
+  useMe,
+  useRefresh,
+} from '../../../hooks';
 import { flattenPages, queryKeys } from '../../../services';
 import type { TransactionFilters } from '../../../services';
-import { toDay } from '../../../utils';
+import type { Day, Transaction } from '../../../types';
 import { EmptyState, PagedList } from '../../ui';
-import { getMonthStart } from '../utils/dateRanges';
 import type { RangeSelection } from '../utils/dateRanges';
 import { groupByDay } from '../utils/groupByDay';
 import { DayHeader } from './DayHeader';
@@ -24,6 +24,14 @@ interface TransactionListProps {
   filters: TransactionFilters;
   range: RangeSelection | undefined;
   onClearFilters: () => void;
+}
+
+function getRowKey(transaction: Transaction) {
+  return transaction.id;
+}
+
+function renderRow(transaction: Transaction) {
+  return <TransactionRow transaction={transaction} isUnderDayHeader />;
 }
 
 function ListEmptyState({
@@ -74,50 +82,31 @@ export function TransactionList({
 }: TransactionListProps) {
   const queries = useApiQueries();
   const { isOwner } = useMe();
-  const today = useToday();
   const query = useInfiniteQuery({
     ...queries.transactions(filters),
+    ...useFocusedOnlyOptions(),
     select: flattenPages,
   });
   const items = useMemo(() => groupByDay(query.data ?? []), [query.data]);
-  const oldestRow = query.data?.at(-1);
 
   // Totals sum successful collections, so they would contradict any narrower list.
   const hasTotals =
-    oldestRow !== undefined &&
+    items.length > 0 &&
     !filters.search &&
     (filters.status ?? 'success') === 'success' &&
     (filters.type ?? 'collection') === 'collection';
-  // An open-ended list gets its day totals a month at a time, as it is scrolled.
-  const dayTotals = useQuery({
-    ...queries.totals({
-      from:
-        filters.from ??
-        getMonthStart(oldestRow ? toDay(oldestRow.createdAt) : today),
-      to: filters.to ?? today,
-    }),
-    enabled: hasTotals,
-    placeholderData: keepPreviousData,
-  }).data?.days;
+  const renderDayHeader = useCallback(
+    (day: Day) => <DayHeader day={day} hasTotal={hasTotals} />,
+    [hasTotals]
+  );
 
   return (
     <PagedList
       query={query}
       items={items}
-      getRowKey={(transaction) => transaction.id}
-      renderRow={(transaction) => (
-        <TransactionRow transaction={transaction} isUnderDayHeader />
-      )}
-      renderSectionHeader={(day) => (
-        <DayHeader
-          day={day}
-          totalPaise={
-            hasTotals
-              ? dayTotals?.find(({ date }) => date === day)?.amountPaise
-              : undefined
-          }
-        />
-      )}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
+      renderSectionHeader={renderDayHeader}
       header={
         hasTotals && (
           <TotalsCard selection={range ?? (isOwner ? 'last7Days' : 'today')} />

@@ -1,15 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useToday } from '../../../hooks';
 import type { TransactionFilters } from '../../../services';
 import type { TransactionStatus, TransactionType } from '../../../types';
 import { resolveRange } from '../utils/dateRanges';
 import type { RangeSelection } from '../utils/dateRanges';
 
-const SEARCH_DEBOUNCE_MS = 300;
-
-/** What the controls show. */
+/** What the filter chips show. */
 export interface FilterValues {
-  searchText: string;
   range?: RangeSelection;
   status?: TransactionStatus;
   type?: TransactionType;
@@ -18,31 +15,32 @@ export interface FilterValues {
 /** Holds the controls' values and derives the list's `filters` from them. */
 export function useTransactionFilters() {
   const today = useToday();
-  const [values, setValues] = useState<FilterValues>({ searchText: '' });
-  const [debouncedSearch, setDebouncedSearch] = useState('');
+  const [values, setValues] = useState<FilterValues>({});
+  const [search, setSearch] = useState('');
+  const [clearCount, setClearCount] = useState(0);
   const { range, status, type } = values;
-  const search = values.searchText.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedSearch(search),
-      search ? SEARCH_DEBOUNCE_MS : 0
-    );
-    return () => clearTimeout(timer);
-  }, [search]);
 
   const filters: TransactionFilters = {
     ...(range && resolveRange(range, today)),
     ...(status && { status }),
     ...(type && { type }),
-    ...(search && debouncedSearch && { search: debouncedSearch }),
+    ...(search && { search }),
   };
+
+  function clearValues() {
+    setValues({});
+    setSearch('');
+    setClearCount((count) => count + 1);
+  }
 
   return {
     values,
     filters,
+    /** The key of the search field, which a change empties. */
+    clearCount,
+    setSearch,
     updateValues: (changes: Partial<FilterValues>) =>
       setValues((previous) => ({ ...previous, ...changes })),
-    clearValues: () => setValues({ searchText: '' }),
+    clearValues,
   };
 }

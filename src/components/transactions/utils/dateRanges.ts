@@ -23,8 +23,15 @@ export interface ClosedRange {
 /** A preset is kept by name, so that it moves on at midnight. */
 export type RangeSelection = RangePreset | ClosedRange;
 
-export function getMonthStart(day: Day): Day {
+function getMonthStart(day: Day): Day {
   return `${day.slice(0, 7)}-01`;
+}
+
+/** The calendar month that contains `day`. */
+export function getMonthRange(day: Day): ClosedRange {
+  const from = getMonthStart(day);
+  const nextMonthStart = getMonthStart(shiftDay(from, 31));
+  return { from, to: shiftDay(nextMonthStart, -1) };
 }
 
 /** India's financial year starts on 1 April. */
@@ -48,10 +55,8 @@ export function resolveRange(
       return { from: shiftDay(today, -29), to: today };
     case 'thisMonth':
       return { from: getMonthStart(today), to: today };
-    case 'lastMonth': {
-      const to = shiftDay(getMonthStart(today), -1);
-      return { from: getMonthStart(to), to };
-    }
+    case 'lastMonth':
+      return getMonthRange(shiftDay(getMonthStart(today), -1));
     case 'financialYear':
       return { from: getFinancialYearStart(today), to: today };
     default:
