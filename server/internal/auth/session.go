@@ -99,15 +99,8 @@ func lockSession(tx *Tx, principal Principal) (User, session, error) {
 	if err != nil {
 		return User{}, session{}, err
 	}
-	var current session
-	err = tx.Where("id = ?", principal.SessionID).Take(&current).Error
-	if database.IsNotFound(err) {
-		return User{}, session{}, errSessionEnded
-	}
-	if err != nil {
-		return User{}, session{}, fmt.Errorf("load session: %w", err)
-	}
-	return user, current, nil
+	current, err := database.TakeRow[session](tx.Where("id = ?", principal.SessionID), errSessionEnded)
+	return user, current, err
 }
 
 // endSessions deletes the sessions that match condition.

@@ -154,13 +154,5 @@ func (s *Service) findStep(db *gorm.DB, token string, kinds ...StepKind) (step, 
 	if !isValid {
 		return step{}, errStepExpired
 	}
-	var found step
-	err := db.Where("id = ? AND kind IN ? AND expires_at > ?", id, kinds, s.clock.Now()).Take(&found).Error
-	if database.IsNotFound(err) {
-		return step{}, errStepExpired
-	}
-	if err != nil {
-		return step{}, fmt.Errorf("load step: %w", err)
-	}
-	return found, nil
+	return database.TakeRow[step](db.Where("id = ? AND kind IN ? AND expires_at > ?", id, kinds, s.clock.Now()), errStepExpired)
 }

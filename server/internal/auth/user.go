@@ -153,15 +153,7 @@ func DescribeUser(db *gorm.DB, id uuid.UUID, now time.Time) (api.User, error) {
 }
 
 func takeUser(query *gorm.DB) (User, error) {
-	var user User
-	err := query.Where("deleted_at IS NULL").Take(&user).Error
-	if database.IsNotFound(err) {
-		return User{}, apperror.NewNotFound("user")
-	}
-	if err != nil {
-		return User{}, fmt.Errorf("find user: %w", err)
-	}
-	return user, nil
+	return database.TakeRow[User](query.Where("deleted_at IS NULL"), apperror.NewNotFound("user"))
 }
 
 // allowUnknown turns a not_found result into the zero User.

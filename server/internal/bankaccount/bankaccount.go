@@ -155,6 +155,12 @@ func FindLinked(db *gorm.DB, businessID, id uuid.UUID) (BankAccount, error) {
 	return findAccount(selectLinked(db, businessID), id)
 }
 
+// FindNewestVerified returns the verified account that was linked to businessID last.
+func FindNewestVerified(db *gorm.DB, businessID uuid.UUID) (BankAccount, error) {
+	verified := selectLinked(db, businessID).Where("status = ?", api.VerificationStatusVerified).Order("created_at DESC")
+	return database.TakeRow[BankAccount](verified, fmt.Errorf("business %s has no verified bank account", businessID))
+}
+
 func selectLinked(db *gorm.DB, businessID uuid.UUID) *gorm.DB {
 	return db.Where("business_id = ? AND removed_at IS NULL", businessID)
 }

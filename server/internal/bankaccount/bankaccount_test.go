@@ -21,13 +21,6 @@ func newRequest() api.AddBankAccountRequest {
 	return api.AddBankAccountRequest{HolderName: "Anita Sharma", AccountNumber: accountNumber, IFSC: "HDFC0000053", PIN: testutil.PIN}
 }
 
-func startMerchant(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	t.Parallel()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
-
 func addAccount(owner *testutil.User, request api.AddBankAccountRequest) api.BankAccount {
 	return testutil.Decode[api.BankAccount](owner.Post("/bank-accounts", request), http.StatusCreated)
 }
@@ -37,7 +30,7 @@ func listAccounts(owner *testutil.User) []api.BankAccount {
 }
 
 func TestAddedAccountIsNormalizedAndAwaitsVerification(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	actual := addAccount(owner, api.AddBankAccountRequest{
 		HolderName: " Anita Sharma ", AccountNumber: "0012 3456 7890", IFSC: " hdfc0000053 ", PIN: testutil.PIN,
@@ -52,7 +45,7 @@ func TestAddedAccountIsNormalizedAndAwaitsVerification(t *testing.T) {
 }
 
 func TestInvalidFieldsAreReportedTogether(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	actual := owner.Post("/bank-accounts", api.AddBankAccountRequest{HolderName: " ", AccountNumber: "1234", IFSC: "ABCD1234567", PIN: "1"}).
 		RequireError(http.StatusUnprocessableEntity, api.ErrorCodeValidationFailed)
@@ -67,7 +60,7 @@ func TestInvalidFieldsAreReportedTogether(t *testing.T) {
 }
 
 func TestWrongPINAddsNoAccount(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 	request := newRequest()
 	request.PIN = "1357"
 
@@ -77,7 +70,7 @@ func TestWrongPINAddsNoAccount(t *testing.T) {
 }
 
 func TestFullNumberIsNotStoredReturnedOrLogged(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	response := owner.Post("/bank-accounts", newRequest())
 	env.RunJob(bankaccount.SubmitJobName)
@@ -90,7 +83,7 @@ func TestFullNumberIsNotStoredReturnedOrLogged(t *testing.T) {
 }
 
 func TestSameAccountCannotBeLinkedTwice(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 	addAccount(owner, newRequest())
 	request := newRequest()
 	request.AccountNumber = "0012 3456 7890"
@@ -99,7 +92,7 @@ func TestSameAccountCannotBeLinkedTwice(t *testing.T) {
 }
 
 func TestAddingFailedAccountAgainReplacesIt(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	reportVerification(env, addAccount(owner, newRequest()).ID, api.VerificationResultFailed)
 	request := newRequest()
 	request.HolderName = "Anita R Sharma"
@@ -110,7 +103,7 @@ func TestAddingFailedAccountAgainReplacesIt(t *testing.T) {
 }
 
 func TestAccountLimitHoldsUnderParallelRequests(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	var requests sync.WaitGroup
 	for index := range bankaccount.MaxAccounts + 3 {
@@ -125,7 +118,7 @@ func TestAccountLimitHoldsUnderParallelRequests(t *testing.T) {
 }
 
 func TestRemovedAccountLeavesTheListAndCanBeLinkedAgain(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 	removed := addAccount(owner, newRequest())
 
 	owner.Delete("/bank-accounts/" + removed.ID.String()).RequireStatus(http.StatusNoContent)
@@ -135,7 +128,7 @@ func TestRemovedAccountLeavesTheListAndCanBeLinkedAgain(t *testing.T) {
 }
 
 func TestAnotherBusinessCannotSeeOrRemoveAccount(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	account := addAccount(owner, newRequest())
 	stranger := env.RegisterMerchant()
 
@@ -146,7 +139,7 @@ func TestAnotherBusinessCannotSeeOrRemoveAccount(t *testing.T) {
 }
 
 func TestCashierIsRefusedOnEveryRoute(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	account := addAccount(owner, newRequest())
 	cashier := env.InviteCashier(owner)
 
@@ -156,7 +149,7 @@ func TestCashierIsRefusedOnEveryRoute(t *testing.T) {
 }
 
 func TestChangesAreReportedToTheOwnersMobile(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	account := addAccount(owner, newRequest())
 	env.RunJob(notice.DeliveryJobName)

@@ -72,13 +72,5 @@ func (s *Service) RecordVerification(ctx context.Context, result api.BankAccount
 }
 
 func findAccount(db *gorm.DB, id uuid.UUID) (BankAccount, error) {
-	var account BankAccount
-	err := db.Where("id = ?", id).Take(&account).Error
-	if database.IsNotFound(err) {
-		return BankAccount{}, errNotFound
-	}
-	if err != nil {
-		return BankAccount{}, fmt.Errorf("find bank account %s: %w", id, err)
-	}
-	return account, nil
+	return database.TakeRow[BankAccount](db.Where("id = ?", id), errNotFound)
 }

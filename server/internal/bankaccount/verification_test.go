@@ -24,7 +24,7 @@ func reportVerification(env *testutil.Env, id uuid.UUID, status api.Verification
 }
 
 func TestAccountIsSubmittedUntilTheProviderAcceptsIt(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	account := addAccount(owner, newRequest())
 	env.Provider.SetFailureStatus(http.StatusBadGateway)
 	require.ErrorContains(t, env.App.Jobs.RunJob(t.Context(), bankaccount.SubmitJobName), "status 502")
@@ -42,7 +42,7 @@ func TestAccountIsSubmittedUntilTheProviderAcceptsIt(t *testing.T) {
 }
 
 func TestRemovedAccountIsNotSubmitted(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	owner.Delete("/bank-accounts/" + addAccount(owner, newRequest()).ID.String()).RequireStatus(http.StatusNoContent)
 
 	env.RunJob(bankaccount.SubmitJobName)
@@ -51,7 +51,7 @@ func TestRemovedAccountIsNotSubmitted(t *testing.T) {
 }
 
 func TestCiphertextCopiedFromAnotherAccountIsNotSubmitted(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	sourceID := env.AddBankAccount(owner)
 	target := addAccount(owner, newRequest())
 	env.ExecuteSQL(`UPDATE bank_accounts SET encrypted_account_number =
@@ -64,7 +64,7 @@ func TestCiphertextCopiedFromAnotherAccountIsNotSubmitted(t *testing.T) {
 }
 
 func TestFailedVerificationShowsItsReason(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	reportVerification(env, addAccount(owner, newRequest()).ID, api.VerificationResultFailed)
 
@@ -74,7 +74,7 @@ func TestFailedVerificationShowsItsReason(t *testing.T) {
 }
 
 func TestVerifiedFollowsFailedAndIsFinal(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	account := addAccount(owner, newRequest())
 
 	var actual []api.ProviderOutcome
@@ -88,14 +88,14 @@ func TestVerifiedFollowsFailedAndIsFinal(t *testing.T) {
 }
 
 func TestVerificationOfUnknownAccountIsNotFound(t *testing.T) {
-	env, _ := startMerchant(t)
+	env, _ := testutil.StartWithMerchant(t)
 
 	env.PostAsProvider(verificationPath, testutil.Object{"bankAccountId": uuid.New(), "status": "verified"}).
 		RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestVerificationEventReachesTheOwnerOnly(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashierSocket := env.InviteCashier(owner).OpenSocket()
 	ownerSocket := owner.OpenSocket()
 

@@ -47,15 +47,7 @@ func (b Business) IsActive() bool {
 
 // Find returns the business with id, deleted or not.
 func Find(db *gorm.DB, id uuid.UUID) (Business, error) {
-	var found Business
-	err := db.Where("id = ?", id).Take(&found).Error
-	if database.IsNotFound(err) {
-		return Business{}, apperror.NewNotFound("business")
-	}
-	if err != nil {
-		return Business{}, fmt.Errorf("find business %s: %w", id, err)
-	}
-	return found, nil
+	return database.TakeRow[Business](db.Where("id = ?", id), apperror.NewNotFound("business"))
 }
 
 // Lock is Find with a row lock that does not block inserts of referencing rows.

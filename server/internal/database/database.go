@@ -22,9 +22,9 @@ import (
 
 const (
 	connectTimeout = 5 * time.Second
-	// StatementTimeout bounds each statement. A transaction that needs longer
+	// statementTimeout bounds each statement. A transaction that needs longer
 	// runs SET LOCAL statement_timeout.
-	StatementTimeout = 30 * time.Second
+	statementTimeout = 30 * time.Second
 	// idleTransactionTimeout releases the row locks of an instance that stopped
 	// responding in the middle of a transaction.
 	idleTransactionTimeout = 30 * time.Second
@@ -44,7 +44,7 @@ func OpenPool(databaseURL string, size int, parameters map[string]string, timeSo
 	if err != nil {
 		return nil, err
 	}
-	connection.RuntimeParams["statement_timeout"] = formatMilliseconds(StatementTimeout)
+	connection.RuntimeParams["statement_timeout"] = formatMilliseconds(statementTimeout)
 	connection.RuntimeParams["idle_in_transaction_session_timeout"] = formatMilliseconds(idleTransactionTimeout)
 	maps.Copy(connection.RuntimeParams, parameters)
 

@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"database/sql/driver"
 	"errors"
+	"fmt"
 	"io"
 	"net"
 	"strings"
@@ -17,7 +18,6 @@ import (
 const (
 	foreignKeyViolation        = "23503"
 	uniqueViolation            = "23505"
-	checkViolation             = "23514"
 	lockNotAvailable           = "55P03"
 	connectionExceptionClass   = "08"
 	transactionRollbackClass   = "40"
@@ -30,14 +30,22 @@ func IsNotFound(err error) bool {
 	return errors.Is(err, gorm.ErrRecordNotFound)
 }
 
+// TakeRow returns one row of query, or errNotFound if it has none.
+func TakeRow[Row any](query *gorm.DB, errNotFound error) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if IsNotFound(err) {
+		return row, errNotFound
+	}
+	if err != nil {
+		return row, fmt.Errorf("load %T: %w", row, err)
+	}
+	return row, nil
+}
+
 // IsUniqueViolation reports whether err violates the named unique constraint or index.
 func IsUniqueViolation(err error, constraint string) bool {
 	return isViolation(err, uniqueViolation, constraint)
-}
-
-// IsCheckViolation reports whether err violates the named check constraint.
-func IsCheckViolation(err error, constraint string) bool {
-	return isViolation(err, checkViolation, constraint)
 }
 
 // IsForeignKeyViolation reports whether err violates the named foreign key.

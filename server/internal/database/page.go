@@ -13,7 +13,7 @@ import (
 
 // Page sizes of every list.
 const (
-	DefaultPageSize = 30
+	defaultPageSize = 30
 	MaxPageSize     = 100
 )
 
@@ -69,7 +69,7 @@ func DecodeCursor(text string) (Cursor, error) {
 // GetSize returns the requested page size, or the default.
 func (r PageRequest) GetSize() int {
 	if r.Limit == nil {
-		return DefaultPageSize
+		return defaultPageSize
 	}
 	return min(max(*r.Limit, 1), MaxPageSize)
 }

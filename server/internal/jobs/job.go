@@ -2,10 +2,10 @@ package jobs
 
 import (
 	"context"
-	"fmt"
-	"runtime/debug"
 	"sync"
 	"time"
+
+	"bohni/server/internal/apperror"
 )
 
 // job is the state of one named job in this instance.
@@ -49,10 +49,6 @@ func (j *job) endRun() {
 // runWork converts a panic to an error, so that it is logged and counted like
 // any other failure.
 func (j *job) runWork(ctx context.Context) (err error) {
-	defer func() {
-		if recovered := recover(); recovered != nil {
-			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
-		}
-	}()
+	defer apperror.RecoverPanic(&err)
 	return j.work(ctx)
 }

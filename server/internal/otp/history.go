@@ -56,7 +56,7 @@ func (h history) hasUsableCode(mobile string, now time.Time) bool {
 func (h history) countSendsLeft(now time.Time) int {
 	sendsLeft := maxSendsPerWindow
 	for _, code := range h {
-		if now.Before(code.SentAt.Add(QuotaWindow)) {
+		if now.Before(code.SentAt.Add(quotaWindow)) {
 			sendsLeft--
 		}
 	}
@@ -69,7 +69,7 @@ func (h history) getNextSendTime() time.Time {
 	if len(h) < maxSendsPerWindow {
 		return afterDelay
 	}
-	return slices.MaxFunc([]time.Time{afterDelay, h[maxSendsPerWindow-1].SentAt.Add(QuotaWindow)}, time.Time.Compare)
+	return slices.MaxFunc([]time.Time{afterDelay, h[maxSendsPerWindow-1].SentAt.Add(quotaWindow)}, time.Time.Compare)
 }
 
 func (h history) checkSendAllowed(now time.Time) error {

@@ -20,11 +20,11 @@ import (
 // Limits of a code. The resend limits apply to each subject and purpose.
 const (
 	Lifetime           = 5 * time.Minute
-	InvitationLifetime = 24 * time.Hour
+	invitationLifetime = 24 * time.Hour
 	MaxAttempts        = 3
 	MaxResends         = 3
 	ResendDelay        = 30 * time.Second
-	QuotaWindow        = time.Hour
+	quotaWindow        = time.Hour
 )
 
 var (
@@ -113,7 +113,7 @@ func RevokeCodes(tx *gorm.DB, subjectID uuid.UUID) error {
 // DeleteExpired deletes the expired codes that no longer count towards a quota.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	now := s.clock.Now()
-	err := s.db.WithContext(ctx).Where("expires_at <= ? AND sent_at <= ?", now, now.Add(-QuotaWindow)).Delete(&sentCode{}).Error
+	err := s.db.WithContext(ctx).Where("expires_at <= ? AND sent_at <= ?", now, now.Add(-quotaWindow)).Delete(&sentCode{}).Error
 	if err != nil {
 		return fmt.Errorf("delete expired otps: %w", err)
 	}

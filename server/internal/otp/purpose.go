@@ -30,7 +30,7 @@ var actionTexts = map[Purpose]string{
 
 func (p Purpose) getLifetime() time.Duration {
 	if p == PurposeInvitation {
-		return InvitationLifetime
+		return invitationLifetime
 	}
 	return Lifetime
 }
@@ -40,7 +40,7 @@ func buildMessage(request Request, code string) string {
 	if request.Purpose == PurposeInvitation {
 		return fmt.Sprintf(
 			"%s is your code to join Bohni. Enter it in the Bohni app with the username %s and choose a password. It is valid for %.0f hours. Do not share it.",
-			code, request.Username, InvitationLifetime.Hours())
+			code, request.Username, invitationLifetime.Hours())
 	}
 	return fmt.Sprintf("%s is your Bohni code to %s. It is valid for %.0f minutes. Do not share it with anyone.",
 		code, actionTexts[request.Purpose], Lifetime.Minutes())

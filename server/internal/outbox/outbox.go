@@ -1,19 +1,19 @@
-// Package outbox makes the provider calls that rows of a table are waiting for.
-// A row is due when its next_attempt_at has passed, so pending work survives a
-// restart of the server or of Redis.
+// Package outbox makes the calls, to the provider or the mail server, that
+// rows of a table are waiting for. A row is due when its next_attempt_at has
+// passed, so pending work survives a restart of the server or of Redis.
 package outbox
 
 import (
 	"context"
 	"errors"
 	"fmt"
-	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"bohni/server/internal/apperror"
 	"bohni/server/internal/clock"
 	"bohni/server/internal/provider"
 )
@@ -112,10 +112,8 @@ func (q Queue) attemptCall(ctx context.Context, row claimedRow, handle Handler) 
 	if callErr == nil {
 		return nil
 	}
-	// A delay in proportion to the row's age is an exponential backoff that
-	// needs no attempt counter.
 	now := q.Clock.Now()
-	delay := min(max(now.Sub(row.CreatedAt)/4, minRetryDelay), MaxRetryDelay)
+	delay := GetBackoffDelay(now.Sub(row.CreatedAt), minRetryDelay, MaxRetryDelay)
 	// The lease identifies this claim: a webhook may have settled the row meanwhile.
 	err := q.DB.WithContext(ctx).Table(q.Table).
 		Where("id = ? AND next_attempt_at = ?", row.ID, row.NextAttemptAt).
@@ -123,13 +121,15 @@ func (q Queue) attemptCall(ctx context.Context, row claimedRow, handle Handler) 
 	return fmt.Errorf("id %s: %w", row.ID, errors.Join(callErr, err))
 }
 
+// GetBackoffDelay returns a quarter of age, within minDelay and maxDelay. That is
+// an exponential backoff that needs no attempt counter.
+func GetBackoffDelay(age, minDelay, maxDelay time.Duration) time.Duration {
+	return min(max(age/4, minDelay), maxDelay)
+}
+
 // callHandler converts a panic to an error. The job runner's own recovery does
 // not cover this goroutine, so the panic would end the process.
 func callHandler(ctx context.Context, id uuid.UUID, handle Handler) (err error) {
-	defer func() {
-		if recovered := recover(); recovered != nil {
-			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
-		}
-	}()
+	defer apperror.RecoverPanic(&err)
 	return handle(ctx, id)
 }

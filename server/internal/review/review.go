@@ -82,12 +82,7 @@ func FileItem(tx *gorm.DB, item Item) (Item, error) {
 
 // GetItem returns the item with id, without locking it.
 func GetItem(tx *gorm.DB, id uuid.UUID) (Item, error) {
-	var item Item
-	err := tx.Where("id = ?", id).Take(&item).Error
-	if database.IsNotFound(err) {
-		return Item{}, fmt.Errorf("review %s does not exist", id)
-	}
-	return item, err
+	return database.TakeRow[Item](tx.Where("id = ?", id), fmt.Errorf("review %s does not exist", id))
 }
 
 // ResolveItem moves the pending item id to status and audits that, in the

@@ -8,6 +8,7 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/audit"
+	"bohni/server/internal/database"
 	"bohni/server/internal/input"
 	"bohni/server/internal/live"
 )
@@ -32,13 +33,9 @@ func ListForAgent(db *gorm.DB, status api.TicketStatus, limit int) ([]Summary, e
 
 // GetForAgent returns any business's ticket and its messages, oldest first.
 func GetForAgent(db *gorm.DB, id uuid.UUID) (Summary, []api.TicketMessage, error) {
-	var summary Summary
-	result := selectForAgent(db).Where("support_tickets.id = ?", id).Find(&summary)
-	if result.Error != nil {
-		return Summary{}, nil, fmt.Errorf("load ticket %s: %w", id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return Summary{}, nil, errTicketNotFound
+	summary, err := database.TakeRow[Summary](selectForAgent(db).Where("support_tickets.id = ?", id), errTicketNotFound)
+	if err != nil {
+		return Summary{}, nil, err
 	}
 	messages, err := findMessages(db, id)
 	return summary, messages, err

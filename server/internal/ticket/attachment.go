@@ -100,13 +100,10 @@ func (s *Service) OpenAttachment(ctx context.Context, principal auth.Principal, 
 	readableMessages := filterReadable(db.Model(&message{}), principal).
 		Joins("JOIN support_tickets ON support_tickets.id = ticket_messages.ticket_id").
 		Where("ticket_messages.attachment_id = ?", id)
-	var found attachment
-	err := db.Where("id = ? AND (user_id = ? OR EXISTS (?))", id, principal.UserID, readableMessages).Take(&found).Error
-	if database.IsNotFound(err) {
-		return Image{}, errAttachmentNotFound
-	}
+	readable := db.Where("id = ? AND (user_id = ? OR EXISTS (?))", id, principal.UserID, readableMessages)
+	found, err := database.TakeRow[attachment](readable, errAttachmentNotFound)
 	if err != nil {
-		return Image{}, fmt.Errorf("look up attachment %s: %w", id, err)
+		return Image{}, err
 	}
 
 	file, err := os.Open(s.getAttachmentPath(id))

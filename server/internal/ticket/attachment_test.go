@@ -43,7 +43,7 @@ func padPNG(t *testing.T, size int) []byte {
 
 func TestImageIsServedWithTheTypeOfItsContent(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	for expectedType, content := range map[string][]byte{
 		"image/png":  testutil.EncodePNG(t),
 		"image/jpeg": []byte("\xff\xd8\xff\xe0\x00\x10JFIF\x00"),
@@ -60,7 +60,7 @@ func TestImageIsServedWithTheTypeOfItsContent(t *testing.T) {
 
 func TestOtherContentIsRefusedWhateverItsFileName(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	for _, content := range []string{"", "<svg></svg>", "GIF89a", "%PDF-1.7"} {
 		owner.Upload([]byte(content)).RequireFieldError("file", api.FieldErrorCodeFileTypeUnsupported)
@@ -69,7 +69,7 @@ func TestOtherContentIsRefusedWhateverItsFileName(t *testing.T) {
 
 func TestFileIsStoredUnderItsID(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	id := owner.UploadImage()
 
@@ -78,14 +78,14 @@ func TestFileIsStoredUnderItsID(t *testing.T) {
 
 func TestFileAtTheSizeLimitIsAccepted(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Upload(padPNG(t, ticket.MaxAttachmentBytes)).RequireStatus(http.StatusCreated)
 }
 
 func TestFileAboveTheSizeLimitLeavesNothingBehind(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	owner.Upload(padPNG(t, ticket.MaxAttachmentBytes+1)).RequireFieldError("file", api.FieldErrorCodeFileTooLarge)
 
@@ -95,14 +95,14 @@ func TestFileAboveTheSizeLimitLeavesNothingBehind(t *testing.T) {
 
 func TestFormWithoutTheFileFieldIsRefused(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Do(owner.NewUploadRequest("photo", testutil.EncodePNG(t))).RequireFieldError("file", api.FieldErrorCodeRequired)
 }
 
 func TestAttachmentIsReadableByTheReadersOfItsTicket(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	id := attachImage(env.InviteCashier(owner))
 
@@ -112,7 +112,7 @@ func TestAttachmentIsReadableByTheReadersOfItsTicket(t *testing.T) {
 
 func TestMessageTakesOnlyTheSendersUnusedUpload(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	ticketID := owner.CreateTicket().ID
 
 	for _, id := range []uuid.UUID{env.InviteCashier(owner).UploadImage(), attachImage(owner), uuid.New()} {
@@ -122,14 +122,14 @@ func TestMessageTakesOnlyTheSendersUnusedUpload(t *testing.T) {
 
 func TestEmptyMessageNeedsAnAttachment(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	postMessage(owner, owner.CreateTicket().ID, object{"body": " "}).RequireFieldError("body", api.FieldErrorCodeRequired)
 }
 
 func TestUnusedUploadsAreLimited(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	for range ticket.MaxUnusedAttachmentsPerUser {
 		owner.UploadImage()
 	}
@@ -139,7 +139,7 @@ func TestUnusedUploadsAreLimited(t *testing.T) {
 
 func TestCleanupDeletesOnlyOldUnusedUploads(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	owner.UploadImage()
 	usedID := attachImage(owner)
 	env.Clock.Advance(ticket.UnusedAttachmentLifetime)
@@ -152,7 +152,7 @@ func TestCleanupDeletesOnlyOldUnusedUploads(t *testing.T) {
 
 func TestCleanupDeletesTheFilesOfAPurgedTicket(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	attachImage(owner)
 	env.Clock.Advance(ticket.UnusedAttachmentLifetime)
 	env.ExecuteSQL("DELETE FROM support_tickets")

@@ -27,7 +27,7 @@ func (s *Service) CreateTicket(ctx context.Context, principal auth.Principal, re
 		ID:            readID(form, request.RequestID),
 		BusinessID:    principal.BusinessID,
 		UserID:        principal.UserID,
-		Subject:       form.Read("subject", request.Subject, input.RequiredLine(MaxSubjectLength)),
+		Subject:       form.Read("subject", request.Subject, input.RequiredLine(maxSubjectLength)),
 		TransactionID: request.TransactionID,
 		Status:        api.TicketStatusOpen,
 	}

@@ -125,12 +125,9 @@ func appendReply(tx *gorm.DB, principal auth.Principal, target *Ticket, reply *m
 // no other message has.
 func insertMerchantMessage(tx *gorm.DB, principal auth.Principal, added *message) error {
 	if added.AttachmentID != nil {
-		err := tx.Where("id = ? AND user_id = ?", *added.AttachmentID, principal.UserID).Take(&attachment{}).Error
-		if database.IsNotFound(err) {
-			return errUnknownAttachment
-		}
-		if err != nil {
-			return fmt.Errorf("look up attachment %s: %w", *added.AttachmentID, err)
+		uploaded := tx.Where("id = ? AND user_id = ?", *added.AttachmentID, principal.UserID)
+		if _, err := database.TakeRow[attachment](uploaded, errUnknownAttachment); err != nil {
+			return err
 		}
 	}
 	err := tx.Create(added).Error

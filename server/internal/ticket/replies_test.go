@@ -24,7 +24,7 @@ func insertAgentReply(env *testutil.Env, ticketID uuid.UUID) {
 
 func TestSQLReplyMarksTheTicketAnsweredAndUnread(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 
 	insertAgentReply(env, id)
@@ -38,7 +38,7 @@ func TestSQLReplyMarksTheTicketAnsweredAndUnread(t *testing.T) {
 
 func TestSQLReplyLeavesAClosedTicketClosed(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	require.NoError(t, ticket.Close(env.DB, env.App.Publisher, id))
 
@@ -49,7 +49,7 @@ func TestSQLReplyLeavesAClosedTicketClosed(t *testing.T) {
 
 func TestMerchantMessageReopensAnAnsweredTicket(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	insertAgentReply(env, id)
 
@@ -60,7 +60,7 @@ func TestMerchantMessageReopensAnAnsweredTicket(t *testing.T) {
 
 func TestReadMarkerBelongsToOneUser(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	id := cashier.CreateTicket().ID
 	insertAgentReply(env, id)
@@ -73,7 +73,7 @@ func TestReadMarkerBelongsToOneUser(t *testing.T) {
 
 func TestLaterReplyMakesAReadTicketUnread(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	insertAgentReply(env, id)
 	owner.Post(getTicketPath(id)+"/read", nil).RequireStatus(http.StatusNoContent)
@@ -85,7 +85,7 @@ func TestLaterReplyMakesAReadTicketUnread(t *testing.T) {
 
 func TestReplyInsertedBeforeJobsStartIsPushed(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	socket := owner.OpenSocket()
 	insertAgentReply(env, id)
@@ -108,7 +108,7 @@ func countReplyEvents(env *testutil.Env, socket *testutil.Socket, businessID uui
 
 func TestTwoInstancesPushAReplyOnce(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	second := env.StartSecondInstance()
 	socket := owner.OpenSocket()
 	insertAgentReply(env, owner.CreateTicket().ID)
@@ -124,7 +124,7 @@ func TestTwoInstancesPushAReplyOnce(t *testing.T) {
 
 func TestReplyIsNotPushedToAnotherCashier(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	author, other := env.InviteCashier(owner), env.InviteCashier(owner)
 	authorSocket, otherSocket := author.OpenSocket(), other.OpenSocket()
 	insertAgentReply(env, author.CreateTicket().ID)

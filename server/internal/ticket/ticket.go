@@ -22,7 +22,7 @@ import (
 
 // Limits of tickets. The lengths count characters.
 const (
-	MaxSubjectLength      = 120
+	maxSubjectLength      = 120
 	MaxBodyLength         = 4000
 	MaxOpenTicketsPerUser = 50
 	MaxMessagesPerTicket  = 200
@@ -199,12 +199,7 @@ func selectForReader(db *gorm.DB, principal auth.Principal) *gorm.DB {
 }
 
 func takeTicket(query *gorm.DB, id uuid.UUID) (Ticket, error) {
-	var found Ticket
-	err := query.Where("support_tickets.id = ?", id).Take(&found).Error
-	if database.IsNotFound(err) {
-		return Ticket{}, errTicketNotFound
-	}
-	return found, err
+	return database.TakeRow[Ticket](query.Where("support_tickets.id = ?", id), errTicketNotFound)
 }
 
 // lockTicket takes the lock that the trigger on an agent's reply also takes.

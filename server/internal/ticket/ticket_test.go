@@ -18,12 +18,6 @@ import (
 
 type object = testutil.Object
 
-func startWithOwner(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
-
 func getTicketPath(id uuid.UUID) string {
 	return "/tickets/" + id.String()
 }
@@ -47,7 +41,7 @@ func postMessage(user *testutil.User, id uuid.UUID, body object) *testutil.Respo
 
 func TestNewTicketKeepsItsTextAndTransaction(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	transactionID := env.Pay(owner, 25000)
 
 	created := testutil.Decode[api.SupportTicket](owner.Post("/tickets", object{
@@ -65,7 +59,7 @@ func TestNewTicketKeepsItsTextAndTransaction(t *testing.T) {
 
 func TestEveryInvalidFieldOfATicketIsReported(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	actual := owner.Post("/tickets", object{
 		"subject": " ", "message": strings.Repeat("क", ticket.MaxBodyLength+1), "transactionId": env.Pay(env.RegisterMerchant(), 100),
@@ -77,7 +71,7 @@ func TestEveryInvalidFieldOfATicketIsReported(t *testing.T) {
 
 func TestParallelRetriesCreateOneTicket(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := object{"requestId": testutil.NewRequestID(), "subject": "Refund", "message": "Paid twice."}
 
 	var requests sync.WaitGroup
@@ -92,7 +86,7 @@ func TestParallelRetriesCreateOneTicket(t *testing.T) {
 
 func TestRequestIDOfAnotherTicketConflicts(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	body := object{"requestId": testutil.NewRequestID(), "subject": "Refund", "message": "Paid twice."}
 	owner.Post("/tickets", body).RequireStatus(http.StatusCreated)
 
@@ -103,7 +97,7 @@ func TestRequestIDOfAnotherTicketConflicts(t *testing.T) {
 
 func TestRetriedMessageIsStoredOnce(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	body := object{"requestId": testutil.NewRequestID(), "body": "Any news?"}
 	expected := testutil.Decode[api.TicketMessage](postMessage(owner, id, body), http.StatusCreated)
@@ -116,7 +110,7 @@ func TestRetriedMessageIsStoredOnce(t *testing.T) {
 
 func TestTicketsArePagedNewestFirst(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	oldest, middle, newest := owner.CreateTicket().ID, owner.CreateTicket().ID, owner.CreateTicket().ID
 
 	firstPage, cursor := listTicketIDs(owner, "?limit=2")
@@ -128,7 +122,7 @@ func TestTicketsArePagedNewestFirst(t *testing.T) {
 
 func TestCashierListsOwnTicketsAndOwnerListsAll(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	ownerTicketID, cashierTicketID := owner.CreateTicket().ID, cashier.CreateTicket().ID
 
@@ -141,7 +135,7 @@ func TestCashierListsOwnTicketsAndOwnerListsAll(t *testing.T) {
 
 func TestCashierCannotLinkYesterdaysTransaction(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	transactionID := env.Pay(owner, 25000)
 	env.Clock.Advance(24 * time.Hour)
@@ -153,7 +147,7 @@ func TestCashierCannotLinkYesterdaysTransaction(t *testing.T) {
 
 func TestCashierLosesTheTransactionLinkTheNextDay(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	body := object{"subject": "Refund", "message": "Paid twice.", "transactionId": env.Pay(owner, 25000)}
 	id := testutil.Decode[api.SupportTicket](cashier.Post("/tickets", body), http.StatusCreated).ID
@@ -166,7 +160,7 @@ func TestCashierLosesTheTransactionLinkTheNextDay(t *testing.T) {
 
 func TestClosedTicketRefusesAMessage(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	require.NoError(t, ticket.Close(env.DB, env.App.Publisher, id))
 
@@ -175,7 +169,7 @@ func TestClosedTicketRefusesAMessage(t *testing.T) {
 
 func TestUnansweredTicketsAreLimited(t *testing.T) {
 	t.Parallel()
-	_, owner := startWithOwner(t)
+	_, owner := testutil.StartWithMerchant(t)
 	for range ticket.MaxOpenTicketsPerUser {
 		owner.CreateTicket()
 	}
@@ -185,7 +179,7 @@ func TestUnansweredTicketsAreLimited(t *testing.T) {
 
 func TestMessagesOfATicketAreLimited(t *testing.T) {
 	t.Parallel()
-	env, owner := startWithOwner(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	env.ExecuteSQL("INSERT INTO ticket_messages (ticket_id, author, body) SELECT ?, 'merchant', 'text' FROM generate_series(2, ?)",
 		id, ticket.MaxMessagesPerTicket)

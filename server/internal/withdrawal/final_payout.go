@@ -9,8 +9,8 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/audit"
+	"bohni/server/internal/bankaccount"
 	"bohni/server/internal/business"
-	"bohni/server/internal/database"
 	"bohni/server/internal/ledger"
 )
 
@@ -51,12 +51,6 @@ func findFinalAccountID(tx *gorm.DB, businessID uuid.UUID) (uuid.UUID, error) {
 	if payee.DeletedAt == nil {
 		return uuid.Nil, fmt.Errorf("business %s is not deleted; its owner withdraws in the app", businessID)
 	}
-	var account struct{ ID uuid.UUID }
-	err = tx.Table("bank_accounts").
-		Where("business_id = ? AND status = ? AND removed_at IS NULL", businessID, api.VerificationStatusVerified).
-		Order("created_at DESC").Take(&account).Error
-	if database.IsNotFound(err) {
-		return uuid.Nil, fmt.Errorf("business %s has no verified bank account", businessID)
-	}
+	account, err := bankaccount.FindNewestVerified(tx, businessID)
 	return account.ID, err
 }

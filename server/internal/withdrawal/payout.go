@@ -23,7 +23,7 @@ const (
 
 // The delay between polls of one payout grows with its age, within these bounds.
 const (
-	MinPollDelay = 15 * time.Second
+	minPollDelay = 15 * time.Second
 	MaxPollDelay = 15 * time.Minute
 )
 
@@ -119,5 +119,5 @@ func (s *Service) updateSchedule(ctx context.Context, id uuid.UUID, columns map[
 }
 
 func (w *Withdrawal) getNextPollTime(now time.Time) time.Time {
-	return now.Add(min(max(now.Sub(w.CreatedAt)/4, MinPollDelay), MaxPollDelay))
+	return now.Add(outbox.GetBackoffDelay(now.Sub(w.CreatedAt), minPollDelay, MaxPollDelay))
 }

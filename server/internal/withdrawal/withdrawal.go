@@ -54,15 +54,7 @@ func (s *Service) ListWithdrawals(ctx context.Context, businessID uuid.UUID, req
 }
 
 func findWithdrawal(db *gorm.DB, id uuid.UUID) (Withdrawal, error) {
-	var withdrawal Withdrawal
-	err := db.Joins("BankAccount").Where("withdrawals.id = ?", id).Take(&withdrawal).Error
-	if database.IsNotFound(err) {
-		return Withdrawal{}, apperror.NewNotFound("withdrawal")
-	}
-	if err != nil {
-		return Withdrawal{}, fmt.Errorf("find withdrawal %s: %w", id, err)
-	}
-	return withdrawal, nil
+	return database.TakeRow[Withdrawal](db.Joins("BankAccount").Where("withdrawals.id = ?", id), apperror.NewNotFound("withdrawal"))
 }
 
 func (w *Withdrawal) newEvent() live.Event {
