@@ -24,18 +24,28 @@ const (
 // job then deletes the files.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
-	cutoff := s.Clock.Now().AddDate(-s.RetentionYears, 0, 0)
+	cutoff := subtractYears(s.Clock.Now(), s.RetentionYears)
 	var businessIDs []uuid.UUID
 	if err := selectExpiredWallets(db, cutoff).Pluck("wallets.business_id", &businessIDs).Error; err != nil {
 		return fmt.Errorf("find businesses to purge: %w", err)
 	}
-	failures := purgeDeletedCashiers(db, cutoff)
+	failures := errors.Join(purgeDeletedCashiers(db, cutoff), purgeUnattributedReviews(db, cutoff))
 	for _, businessID := range businessIDs {
 		if err := db.Transaction(func(tx *gorm.DB) error { return purgeBusiness(tx, businessID, cutoff) }); err != nil {
 			failures = errors.Join(failures, fmt.Errorf("purge business %s: %w", businessID, err))
 		}
 	}
 	return failures
+}
+
+// subtractYears maps 29 February to the 28th. AddDate alone returns 1 March,
+// which would purge a day early.
+func subtractYears(instant time.Time, years int) time.Time {
+	earlier := instant.AddDate(-years, 0, 0)
+	if earlier.Month() != instant.Month() {
+		return earlier.AddDate(0, 0, -1)
+	}
+	return earlier
 }
 
 // selectExpiredWallets matches a business that was deleted before cutoff and is
@@ -50,12 +60,19 @@ func selectExpiredWallets(db *gorm.DB, cutoff time.Time) *gorm.DB {
 }
 
 func purgeBusiness(tx *gorm.DB, businessID uuid.UUID, cutoff time.Time) error {
-	// The wallet's lock excludes a payment that arrives now, and another instance.
-	var lockedIDs []uuid.UUID
-	err := selectExpiredWallets(tx, cutoff).Where("wallets.business_id = ?", businessID).
-		Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Table: clause.Table{Name: "wallets"}}).
-		Pluck("wallets.business_id", &lockedIDs).Error
-	if err != nil || len(lockedIDs) == 0 {
+	// The wallet's lock excludes a payment and another instance, and the business's
+	// lock a new review. The check follows both, so it sees what they waited for.
+	for _, lockSQL := range []string{
+		"SELECT FROM wallets WHERE business_id = ? FOR UPDATE",
+		"SELECT FROM businesses WHERE id = ? FOR UPDATE",
+	} {
+		if err := tx.Exec(lockSQL, businessID).Error; err != nil {
+			return err
+		}
+	}
+	var expiredCount int64
+	err := selectExpiredWallets(tx, cutoff).Where("wallets.business_id = ?", businessID).Count(&expiredCount).Error
+	if err != nil || expiredCount == 0 {
 		return err
 	}
 	// Years of transactions take longer to delete than a request may run.
@@ -93,6 +110,15 @@ func purgeDeletedCashiers(db *gorm.DB, cutoff time.Time) error {
 			AND users.deleted_at <= ? AND users.mobile <> ''`, cutoff).Error
 	if err != nil {
 		return fmt.Errorf("purge deleted cashiers: %w", err)
+	}
+	return nil
+}
+
+// purgeUnattributedReviews deletes the settled reviews that named no business.
+// They hold a payee's VPA, and no business's purge reaches them.
+func purgeUnattributedReviews(db *gorm.DB, cutoff time.Time) error {
+	if err := db.Exec("DELETE FROM reviews WHERE business_id IS NULL AND resolved_at <= ?", cutoff).Error; err != nil {
+		return fmt.Errorf("purge reviews without a business: %w", err)
 	}
 	return nil
 }

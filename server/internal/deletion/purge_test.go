@@ -13,6 +13,7 @@ import (
 	"bohni/server/internal/auth"
 	"bohni/server/internal/deletion"
 	"bohni/server/internal/notice"
+	"bohni/server/internal/review"
 	"bohni/server/internal/testutil"
 	"bohni/server/internal/ticket"
 )
@@ -146,4 +147,56 @@ func TestDeletedCashiersIdentityIsErasedAfterTheRetentionDate(t *testing.T) {
 	assert.Equal(t, 1, env.CountRows("users", "username = ? AND mobile = ?", cashier.Username, cashier.Mobile))
 	runPurge(env, retentionEnd.Add(time.Second))
 	assert.Zero(t, env.CountRows("users", "username = ? OR mobile = ?", cashier.Username, cashier.Mobile))
+}
+
+func TestPurgeOnALeapDayKeepsTheRecordsOfTheFirstOfMarch(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	env.Clock.Set(time.Date(2027, time.March, 1, 6, 0, 0, 0, time.UTC))
+	deleteAccount(t, env, owner)
+
+	runPurge(env, time.Date(2032, time.February, 29, 12, 0, 0, 0, time.UTC))
+
+	assert.Equal(t, 1, env.CountRows("businesses", "true"))
+}
+
+func TestReviewFiledDuringThePurgeKeepsItsBusiness(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	deleteAccount(t, env, owner)
+	env.Clock.Set(retentionEnd.Add(time.Second))
+	filing := env.DB.Begin()
+	defer filing.Rollback()
+	_, err := review.FileItem(filing, review.Item{Kind: review.KindConfirmation, BusinessID: &owner.BusinessID, Payload: "{}"})
+	require.NoError(t, err)
+
+	purged := make(chan error, 1)
+	go func() { purged <- env.App.Deletion.PurgeExpired(t.Context()) }()
+	testutil.WaitUntil(t, "the purge waits for the review", func() bool {
+		return env.CountRows("pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") == 1
+	})
+	require.NoError(t, filing.Commit().Error)
+
+	require.NoError(t, <-purged)
+	assert.Equal(t, 1, env.CountRows("reviews", "status = 'pending_review'"))
+}
+
+func TestSettledReviewWithoutABusinessIsPurgedAfterTheRetentionDate(t *testing.T) {
+	env, _ := testutil.StartWithMerchant(t)
+	env.ConfirmPayment(testutil.NewStaticPayment("stranger@okbank", 6000))
+	items, err := review.ListPendingItems(t.Context(), env.DB)
+	require.NoError(t, err)
+	require.NoError(t, env.App.NewReviewService().DismissItem(t.Context(), items[0], "Refunded"))
+
+	runPurge(env, retentionEnd.Add(-time.Second))
+	assert.Equal(t, 1, env.CountRows("reviews", "true"))
+	runPurge(env, retentionEnd.Add(time.Second))
+	assert.Zero(t, env.CountRows("reviews", "true"))
+}
+
+func TestPendingReviewWithoutABusinessIsNeverPurged(t *testing.T) {
+	env, _ := testutil.StartWithMerchant(t)
+	env.ConfirmPayment(testutil.NewStaticPayment("stranger@okbank", 6000))
+
+	runPurge(env, retentionEnd.AddDate(20, 0, 0))
+
+	assert.Equal(t, 1, env.CountRows("reviews", "true"))
 }
