@@ -106,6 +106,16 @@ func TestRecoveryOfAnUnknownUsernameIsAnsweredAlike(t *testing.T) {
 	}
 }
 
+func TestMailOutageRefusesTheRecoveryOfAnUnknownUsernameAlike(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	env.Mail.SetFailing(true)
+
+	for _, username := range []string{owner.Username, "nobody"} {
+		env.Post("/auth/recovery/start", api.StartRecoveryRequest{Username: username, DeviceID: newDevice}).
+			RequireError(http.StatusServiceUnavailable, api.ErrorCodeOTPDeliveryFailed)
+	}
+}
+
 func TestForgottenPINIsErasedWithEveryOtherSessionAndDevice(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 

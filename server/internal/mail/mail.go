@@ -60,6 +60,15 @@ func (s *Sender) Send(ctx context.Context, mobile, subject, body string) error {
 	return nil
 }
 
+// CheckServer connects to the SMTP server as Send does, and sends nothing.
+func (s *Sender) CheckServer(ctx context.Context) error {
+	connection, err := s.client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		return fmt.Errorf("connect to mail server: %w", err)
+	}
+	return s.client.CloseWithSMTPClient(connection)
+}
+
 func buildClientOptions(server *url.URL) []gomail.Option {
 	options := []gomail.Option{gomail.WithTimeout(sendTimeout)}
 	authType := gomail.SMTPAuthAutoDiscover

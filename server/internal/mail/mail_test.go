@@ -14,11 +14,16 @@ import (
 
 const mobile = "9876543210"
 
-func sendMessage(t *testing.T, smtpURL, body string) error {
+func newSender(t *testing.T, smtpURL string) *mail.Sender {
 	t.Helper()
 	sender, err := mail.NewSender(config.Mail{SMTPURL: smtpURL, MailFrom: "bohni@example.com", RecipientTemplate: smtpfake.RecipientTemplate})
 	require.NoError(t, err)
-	return sender.Send(t.Context(), mobile, "Bohni code", body)
+	return sender
+}
+
+func sendMessage(t *testing.T, smtpURL, body string) error {
+	t.Helper()
+	return newSender(t, smtpURL).Send(t.Context(), mobile, "Bohni code", body)
 }
 
 func TestTextReachesTheGatewayAddressUnchanged(t *testing.T) {

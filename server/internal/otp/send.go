@@ -49,15 +49,22 @@ func (s *Service) SendCode(ctx context.Context, request Request) (api.OTPDeliver
 	// release the quota of a message that the mail server has accepted.
 	ctx = context.WithoutCancel(ctx)
 	db := s.db.WithContext(ctx)
-	if request.Mobile != "" {
-		if err := s.sender.Send(ctx, request.Mobile, messageSubject, buildMessage(request, code)); err != nil {
-			return api.OTPDelivery{}, errDeliveryFailed.WithCause(errors.Join(err, db.Delete(reserved).Error))
-		}
+	if err := s.deliverCode(ctx, request, code); err != nil {
+		return api.OTPDelivery{}, errDeliveryFailed.WithCause(errors.Join(err, db.Delete(reserved).Error))
 	}
 	if err := db.Model(reserved).Update("delivered", true).Error; err != nil {
 		return api.OTPDelivery{}, fmt.Errorf("mark otp as delivered: %w", err)
 	}
 	return delivery, nil
+}
+
+// deliverCode connects to the mail server for an unknown username too, so that
+// a slow or failing server does not reveal which usernames exist.
+func (s *Service) deliverCode(ctx context.Context, request Request, code string) error {
+	if request.Mobile == "" {
+		return s.sender.CheckServer(ctx)
+	}
+	return s.sender.Send(ctx, request.Mobile, messageSubject, buildMessage(request, code))
 }
 
 // reserveCode stores code against the quota. reserved is nil if the current code is reused.
