@@ -19,7 +19,7 @@ type BankAccount struct {
 	IFSC                   string
 	Status                 api.VerificationStatus
 	Reason                 *string
-	// NextAttemptAt is nil unless the account has yet to reach the provider.
+	// NextAttemptAt is nil unless the account is linked and awaits its verification.
 	NextAttemptAt *time.Time
 	CreatedAt     time.Time
 	RemovedAt     *time.Time

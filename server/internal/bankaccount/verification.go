@@ -22,7 +22,8 @@ const (
 	SubmitJobInterval = 5 * time.Second
 )
 
-// SubmitAccounts asks the provider to verify every due account that it has not accepted.
+// SubmitAccounts asks the provider to verify every account that it has not
+// accepted, or whose result is overdue.
 func (s *Service) SubmitAccounts(ctx context.Context) error {
 	return outbox.Queue{DB: s.DB, Clock: s.Clock, Table: "bank_accounts"}.Process(ctx, s.submitAccount)
 }
@@ -43,7 +44,9 @@ func (s *Service) submitAccount(ctx context.Context, id uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return db.Model(&account).Update("next_attempt_at", nil).Error
+	// The condition leaves an account that was verified or removed during the call.
+	return db.Model(&account).Where("next_attempt_at IS NOT NULL").
+		Update("next_attempt_at", s.Clock.Now().Add(provider.VerificationTimeout)).Error
 }
 
 // RecordVerification applies the provider's result. Results can repeat and

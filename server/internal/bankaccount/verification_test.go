@@ -41,6 +41,20 @@ func TestAccountIsSubmittedUntilTheProviderAcceptsIt(t *testing.T) {
 	assert.Equal(t, expected, env.Provider.GetBankAccountVerifications())
 }
 
+func TestAccountWithoutAResultIsSubmittedAgainUntilItHasOne(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	account := addAccount(owner, newRequest())
+	env.RunJob(bankaccount.SubmitJobName)
+
+	env.Clock.Advance(provider.VerificationTimeout)
+	env.RunJob(bankaccount.SubmitJobName)
+	reportVerification(env, account.ID, api.VerificationResultVerified)
+	env.Clock.Advance(provider.VerificationTimeout)
+	env.RunJob(bankaccount.SubmitJobName)
+
+	assert.Len(t, env.Provider.GetBankAccountVerifications(), 2)
+}
+
 func TestRemovedAccountIsNotSubmitted(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	owner.Delete("/bank-accounts/" + addAccount(owner, newRequest()).ID.String()).RequireStatus(http.StatusNoContent)

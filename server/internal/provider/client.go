@@ -20,6 +20,10 @@ import (
 // RequestTimeout bounds each outbound call, including its response body.
 const RequestTimeout = 10 * time.Second
 
+// VerificationTimeout is how long an accepted verification can stay without a
+// result before it is requested again.
+const VerificationTimeout = 10 * time.Minute
+
 const (
 	maxResponseBytes   = 64 << 10
 	maxIdleConnections = 32

@@ -20,10 +20,6 @@ const (
 	SubmitJobInterval = 2 * time.Second
 )
 
-// AnswerTimeout is how long an accepted verification can stay unanswered before
-// it is submitted again.
-const AnswerTimeout = 10 * time.Minute
-
 // A changed VPA replaces its business's queued one and restarts the backoff.
 const queueSubmissionsSQL = `
 	INSERT INTO vpa_submissions (id, vpa, created_at, next_attempt_at)
@@ -40,7 +36,7 @@ const queueSubmissionsSQL = `
 // answer is overdue. A refused call is retried with backoff.
 func (s *Service) SubmitVerifications(ctx context.Context) error {
 	now := s.Clock.Now()
-	err := s.DB.WithContext(ctx).Exec(queueSubmissionsSQL, map[string]any{"now": now, "overdue": now.Add(-AnswerTimeout)}).Error
+	err := s.DB.WithContext(ctx).Exec(queueSubmissionsSQL, map[string]any{"now": now, "overdue": now.Add(-provider.VerificationTimeout)}).Error
 	if err != nil {
 		return fmt.Errorf("queue VPA verifications: %w", err)
 	}

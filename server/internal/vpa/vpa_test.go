@@ -58,10 +58,10 @@ func TestUnansweredSubmissionIsRepeatedUntilAnswered(t *testing.T) {
 	env, owner := testutil.StartWithUnverifiedMerchant(t)
 	env.RunJob(vpa.SubmitJobName)
 
-	env.Clock.Advance(vpa.AnswerTimeout)
+	env.Clock.Advance(provider.VerificationTimeout)
 	env.RunJob(vpa.SubmitJobName)
 	reportResult(env, owner, owner.VPA, "verified")
-	env.Clock.Advance(vpa.AnswerTimeout)
+	env.Clock.Advance(provider.VerificationTimeout)
 	env.RunJob(vpa.SubmitJobName)
 
 	assert.Len(t, env.Provider.GetVPAVerifications(), 2)
