@@ -14,6 +14,7 @@ import (
 	"bohni/server/internal/testutil"
 )
 
+// startWithExportedOwner returns an instance on whose database runCommand works.
 func startWithExportedOwner(t *testing.T) (*testutil.Env, *testutil.User) {
 	t.Helper()
 	env := testutil.Start(t)

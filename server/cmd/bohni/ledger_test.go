@@ -8,7 +8,7 @@ import (
 )
 
 func TestLedgerVerifyPassesAfterAPayment(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	env.Pay(owner, 25000)
 
 	actual, err := runCommand(t, "ledger", "verify")
@@ -18,7 +18,7 @@ func TestLedgerVerifyPassesAfterAPayment(t *testing.T) {
 }
 
 func TestLedgerVerifyFailsAndNamesTheMismatchedBusiness(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	env.ExecuteSQL("UPDATE wallets SET balance_paise = 1")
 
 	actual, err := runCommand(t, "ledger", "verify")

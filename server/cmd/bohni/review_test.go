@@ -14,14 +14,6 @@ import (
 	"bohni/server/internal/testutil"
 )
 
-// startOperatedShop returns an instance on whose database runCommand works.
-func startOperatedShop(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	env := testutil.Start(t)
-	env.ExportVariables()
-	return env, env.RegisterMerchant()
-}
-
 func getPendingReviewID(t *testing.T, env *testutil.Env) string {
 	t.Helper()
 	items, err := review.ListPendingItems(t.Context(), env.DB)
@@ -51,7 +43,7 @@ func fileWithdrawal(t *testing.T, env *testutil.Env, owner *testutil.User, statu
 }
 
 func TestReviewListShowsAPendingItem(t *testing.T) {
-	env, _ := startOperatedShop(t)
+	env, _ := startWithExportedOwner(t)
 	id := filePayment(t, env, testutil.NewStaticPayment("unknown@okbank", 6000))
 
 	actual, err := runCommand(t, "review", "list")
@@ -61,7 +53,7 @@ func TestReviewListShowsAPendingItem(t *testing.T) {
 }
 
 func TestReviewCreditCreditsPublishesAndAudits(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	id := filePayment(t, env, testutil.NewStaticPayment("unknown@okbank", 6000))
 	socket := owner.OpenSocket()
 
@@ -74,7 +66,7 @@ func TestReviewCreditCreditsPublishesAndAudits(t *testing.T) {
 }
 
 func TestReviewCreditAsksForEachMissingValue(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	args := []string{"review", "credit", filePayment(t, env, testutil.Object{"status": "success", "payeeVpa": owner.VPA})}
 
 	for _, flag := range [][]string{{"--business", owner.BusinessID.String()}, {"--upi-ref", "001234567890"}, {"--amount-paise", "6000"}} {
@@ -89,7 +81,7 @@ func TestReviewCreditAsksForEachMissingValue(t *testing.T) {
 }
 
 func TestReviewCreditRefusesABusinessThatThePaymentDoesNotName(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	id := filePayment(t, env, testutil.Object{"status": "success", "upiRef": "1", "payeeVpa": owner.VPA})
 
 	_, err := runCommand(t, "review", "credit", id, "--business", env.RegisterMerchant().BusinessID.String(), "--amount-paise", "6000")
@@ -98,7 +90,7 @@ func TestReviewCreditRefusesABusinessThatThePaymentDoesNotName(t *testing.T) {
 }
 
 func TestReviewDismissIsFinal(t *testing.T) {
-	env, owner := startOperatedShop(t)
+	env, owner := startWithExportedOwner(t)
 	id := filePayment(t, env, testutil.NewStaticPayment("unknown@okbank", 6000))
 	_, err := runCommand(t, "review", "dismiss", id, "--reason", "refunded by the provider")
 	require.NoError(t, err)
@@ -110,7 +102,7 @@ func TestReviewDismissIsFinal(t *testing.T) {
 }
 
 func TestReviewRefusesInvalidArgumentsAndChangesNothing(t *testing.T) {
-	env, _ := startOperatedShop(t)
+	env, _ := startWithExportedOwner(t)
 	id := filePayment(t, env, testutil.NewStaticPayment("unknown@okbank", 6000))
 
 	for expected, args := range map[string][]string{
@@ -138,7 +130,7 @@ func TestReviewSettlesAContradictedWithdrawal(t *testing.T) {
 		"dismiss": {[]string{"paid", "rejected"}, 20000},
 	} {
 		t.Run(command, func(t *testing.T) {
-			env, owner := startOperatedShop(t)
+			env, owner := startWithExportedOwner(t)
 			id := fileWithdrawal(t, env, owner, testCase.statuses...)
 
 			_, err := runCommand(t, "review", command, id, "--reason", "checked with the bank")

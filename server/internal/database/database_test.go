@@ -47,7 +47,7 @@ func TestViolationIsRecognizedByItsKindAndConstraint(t *testing.T) {
 
 	assert.True(t, database.IsUniqueViolation(err, "unique_name"))
 	assert.False(t, database.IsUniqueViolation(err, "other_name"))
-	assert.False(t, database.IsCheckViolation(err, "unique_name"))
+	assert.False(t, database.IsForeignKeyViolation(err, "unique_name"))
 	assert.False(t, database.IsTransient(err))
 }
 

@@ -37,7 +37,7 @@ const (
 	webhookSecret = "whsec_dGVzdC1vbmx5LXdlYmhvb2stc2VjcmV0LTAwMDA="
 
 	// With the confirmation pool and a command's pool, poolSize stays within
-	// testdb.MaxConnections.
+	// testdb's budget for one test.
 	poolSize       = 4
 	secondPoolSize = 2
 )

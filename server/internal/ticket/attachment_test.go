@@ -68,7 +68,6 @@ func TestOtherContentIsRefusedWhateverItsFileName(t *testing.T) {
 }
 
 func TestFileIsStoredUnderItsID(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 
 	id := owner.UploadImage()
@@ -84,7 +83,6 @@ func TestFileAtTheSizeLimitIsAccepted(t *testing.T) {
 }
 
 func TestFileAboveTheSizeLimitLeavesNothingBehind(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 
 	owner.Upload(padPNG(t, ticket.MaxAttachmentBytes+1)).RequireFieldError("file", api.FieldErrorCodeFileTooLarge)
@@ -101,7 +99,6 @@ func TestFormWithoutTheFileFieldIsRefused(t *testing.T) {
 }
 
 func TestAttachmentIsReadableByTheReadersOfItsTicket(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 
 	id := attachImage(env.InviteCashier(owner))
@@ -111,7 +108,6 @@ func TestAttachmentIsReadableByTheReadersOfItsTicket(t *testing.T) {
 }
 
 func TestMessageTakesOnlyTheSendersUnusedUpload(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	ticketID := owner.CreateTicket().ID
 
@@ -138,7 +134,6 @@ func TestUnusedUploadsAreLimited(t *testing.T) {
 }
 
 func TestCleanupDeletesOnlyOldUnusedUploads(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	owner.UploadImage()
 	usedID := attachImage(owner)
@@ -151,7 +146,6 @@ func TestCleanupDeletesOnlyOldUnusedUploads(t *testing.T) {
 }
 
 func TestCleanupDeletesTheFilesOfAPurgedTicket(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	attachImage(owner)
 	env.Clock.Advance(ticket.UnusedAttachmentLifetime)

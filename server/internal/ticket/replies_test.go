@@ -23,7 +23,6 @@ func insertAgentReply(env *testutil.Env, ticketID uuid.UUID) {
 }
 
 func TestSQLReplyMarksTheTicketAnsweredAndUnread(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 
@@ -37,7 +36,6 @@ func TestSQLReplyMarksTheTicketAnsweredAndUnread(t *testing.T) {
 }
 
 func TestSQLReplyLeavesAClosedTicketClosed(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	require.NoError(t, ticket.Close(env.DB, env.App.Publisher, id))
@@ -48,7 +46,6 @@ func TestSQLReplyLeavesAClosedTicketClosed(t *testing.T) {
 }
 
 func TestMerchantMessageReopensAnAnsweredTicket(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	insertAgentReply(env, id)
@@ -59,7 +56,6 @@ func TestMerchantMessageReopensAnAnsweredTicket(t *testing.T) {
 }
 
 func TestReadMarkerBelongsToOneUser(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	id := cashier.CreateTicket().ID
@@ -72,7 +68,6 @@ func TestReadMarkerBelongsToOneUser(t *testing.T) {
 }
 
 func TestLaterReplyMakesAReadTicketUnread(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	insertAgentReply(env, id)
@@ -84,7 +79,6 @@ func TestLaterReplyMakesAReadTicketUnread(t *testing.T) {
 }
 
 func TestReplyInsertedBeforeJobsStartIsPushed(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	socket := owner.OpenSocket()
@@ -107,7 +101,6 @@ func countReplyEvents(env *testutil.Env, socket *testutil.Socket, businessID uui
 }
 
 func TestTwoInstancesPushAReplyOnce(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	second := env.StartSecondInstance()
 	socket := owner.OpenSocket()
@@ -123,7 +116,6 @@ func TestTwoInstancesPushAReplyOnce(t *testing.T) {
 }
 
 func TestReplyIsNotPushedToAnotherCashier(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	author, other := env.InviteCashier(owner), env.InviteCashier(owner)
 	authorSocket, otherSocket := author.OpenSocket(), other.OpenSocket()

@@ -40,7 +40,6 @@ func postMessage(user *testutil.User, id uuid.UUID, body object) *testutil.Respo
 }
 
 func TestNewTicketKeepsItsTextAndTransaction(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	transactionID := env.Pay(owner, 25000)
 
@@ -58,7 +57,6 @@ func TestNewTicketKeepsItsTextAndTransaction(t *testing.T) {
 }
 
 func TestEveryInvalidFieldOfATicketIsReported(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 
 	actual := owner.Post("/tickets", object{
@@ -70,7 +68,6 @@ func TestEveryInvalidFieldOfATicketIsReported(t *testing.T) {
 }
 
 func TestParallelRetriesCreateOneTicket(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	body := object{"requestId": testutil.NewRequestID(), "subject": "Refund", "message": "Paid twice."}
 
@@ -85,7 +82,6 @@ func TestParallelRetriesCreateOneTicket(t *testing.T) {
 }
 
 func TestRequestIDOfAnotherTicketConflicts(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	body := object{"requestId": testutil.NewRequestID(), "subject": "Refund", "message": "Paid twice."}
 	owner.Post("/tickets", body).RequireStatus(http.StatusCreated)
@@ -121,7 +117,6 @@ func TestTicketsArePagedNewestFirst(t *testing.T) {
 }
 
 func TestCashierListsOwnTicketsAndOwnerListsAll(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	ownerTicketID, cashierTicketID := owner.CreateTicket().ID, cashier.CreateTicket().ID
@@ -134,7 +129,6 @@ func TestCashierListsOwnTicketsAndOwnerListsAll(t *testing.T) {
 }
 
 func TestCashierCannotLinkYesterdaysTransaction(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	transactionID := env.Pay(owner, 25000)
@@ -146,7 +140,6 @@ func TestCashierCannotLinkYesterdaysTransaction(t *testing.T) {
 }
 
 func TestCashierLosesTheTransactionLinkTheNextDay(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	body := object{"subject": "Refund", "message": "Paid twice.", "transactionId": env.Pay(owner, 25000)}
@@ -159,7 +152,6 @@ func TestCashierLosesTheTransactionLinkTheNextDay(t *testing.T) {
 }
 
 func TestClosedTicketRefusesAMessage(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	require.NoError(t, ticket.Close(env.DB, env.App.Publisher, id))
@@ -178,7 +170,6 @@ func TestUnansweredTicketsAreLimited(t *testing.T) {
 }
 
 func TestMessagesOfATicketAreLimited(t *testing.T) {
-	t.Parallel()
 	env, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	env.ExecuteSQL("INSERT INTO ticket_messages (ticket_id, author, body) SELECT ?, 'merchant', 'text' FROM generate_series(2, ?)",

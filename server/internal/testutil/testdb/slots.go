@@ -8,8 +8,8 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// MaxConnections is the connection budget of one test.
-const MaxConnections = 10
+// maxTestConnections is the connection budget of one test.
+const maxTestConnections = 10
 
 const (
 	// reservedConnections covers one slot connection for each of 16 test
@@ -76,7 +76,7 @@ func connectSlots(ctx context.Context) error {
 		return err
 	}
 	slots.connection = connection
-	slots.count = max(1, (maxConnections-reservedConnections)/MaxConnections)
+	slots.count = max(1, (maxConnections-reservedConnections)/maxTestConnections)
 	return nil
 }
 
@@ -85,5 +85,17 @@ func releaseSlot(slot int) error {
 	defer slots.Unlock()
 	delete(slots.held, slot)
 	_, err := slots.connection.Exec(context.Background(), "SELECT pg_advisory_unlock($1, $2)", slotLockClass, slot)
+	return err
+}
+
+// holdSharedLock takes a shared advisory lock on name until the process ends.
+func holdSharedLock(class int, name string) error {
+	slots.Lock()
+	defer slots.Unlock()
+	ctx := context.Background()
+	if err := connectSlots(ctx); err != nil {
+		return err
+	}
+	_, err := slots.connection.Exec(ctx, "SELECT pg_advisory_lock_shared($1, hashtext($2))", class, name)
 	return err
 }
