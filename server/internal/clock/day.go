@@ -12,12 +12,6 @@ func StartOfDay(instant time.Time) time.Time {
 	return StartOfDate(instant.In(Kolkata))
 }
 
-// StartOfNextDay returns the exclusive end of the Asia/Kolkata day containing
-// instant.
-func StartOfNextDay(instant time.Time) time.Time {
-	return StartOfDay(instant).AddDate(0, 0, 1)
-}
-
 // StartOfDate returns, in UTC, the Asia/Kolkata midnight of the year, month and
 // day that date has in its own location. Use it for a parsed YYYY-MM-DD value.
 func StartOfDate(date time.Time) time.Time {

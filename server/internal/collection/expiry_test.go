@@ -15,7 +15,7 @@ import (
 	"bohni/server/internal/testutil"
 )
 
-var fiveMinutesToMidnight = clock.StartOfNextDay(testutil.StartTime).Add(-5 * time.Minute)
+var fiveMinutesToMidnight = clock.StartOfDay(testutil.StartTime).Add(24*time.Hour - 5*time.Minute)
 
 func TestRequestExpiresAtExpiresAtWithoutTheJob(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)

@@ -12,6 +12,7 @@ import (
 	"bohni/server/internal/apperror"
 	"bohni/server/internal/business"
 	"bohni/server/internal/database"
+	"bohni/server/internal/input"
 	"bohni/server/internal/upi"
 )
 
@@ -75,7 +76,7 @@ func (s *Service) GetPaymentPage(ctx context.Context, token string) (PaymentPage
 
 // findByPaymentToken represents a business's own token as a static request.
 func findByPaymentToken(db *gorm.DB, token string) (request Request, collector business.Business, err error) {
-	if !isPaymentToken(token) {
+	if !input.IsStorable(token) {
 		return request, collector, gorm.ErrRecordNotFound
 	}
 	err = db.Where("payment_token = ?", token).Take(&request).Error
@@ -87,9 +88,4 @@ func findByPaymentToken(db *gorm.DB, token string) (request Request, collector b
 		request.UPIURI = upi.BuildStaticURI(upi.Payee{VPA: collector.VPA, DisplayName: collector.DisplayName}, "")
 	}
 	return request, collector, err
-}
-
-// isPaymentToken keeps from PostgreSQL the bytes that it refuses in text.
-func isPaymentToken(token string) bool {
-	return url.PathEscape(token) == token
 }

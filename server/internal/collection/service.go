@@ -130,9 +130,6 @@ func parseRequest(body api.CreateCollectionRequest) (Request, error) {
 	form := input.NewForm()
 	id, code := input.ParseRequestID(body.RequestID)
 	form.Add("requestId", code)
-	if id == uuid.Nil {
-		form.Add("requestId", api.FieldErrorCodeInvalid)
-	}
 	form.Add("amountPaise", validateAmount(body.Kind, body.AmountPaise))
 	request := Request{ID: id, Kind: body.Kind, AmountPaise: body.AmountPaise}
 	if body.Note != nil {

@@ -3,11 +3,10 @@ package confirmation
 import (
 	"context"
 	"errors"
-	"fmt"
-	"runtime/debug"
 	"sync"
 	"time"
 
+	"bohni/server/internal/apperror"
 	"bohni/server/internal/database"
 )
 
@@ -125,11 +124,7 @@ func (b *batcher[Key, Input, Output]) runBatch(calls []*call[Input, Output]) {
 // processCalls converts a panic to an error, because no HTTP middleware covers
 // this goroutine.
 func (b *batcher[Key, Input, Output]) processCalls(calls []*call[Input, Output]) (outputs []Output, err error) {
-	defer func() {
-		if recovered := recover(); recovered != nil {
-			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
-		}
-	}()
+	defer apperror.RecoverPanic(&err)
 	inputs := make([]Input, len(calls))
 	for index, pending := range calls {
 		inputs[index] = pending.input

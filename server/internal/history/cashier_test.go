@@ -21,7 +21,7 @@ type twoDays struct {
 
 func startTwoDays(t *testing.T) twoDays {
 	t.Helper()
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	days := twoDays{env: env, owner: owner, cashier: env.InviteCashier(owner)}
 	setMarchTime(env, 10, 23, 59)
 	days.yesterdayID = env.PayNewRequest(days.cashier, payment{AmountPaise: 250_00, UPIRef: "700000004821", Note: "Tea"})

@@ -3,7 +3,6 @@ package history_test
 import (
 	"net/http"
 	"net/url"
-	"testing"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,13 +13,6 @@ import (
 )
 
 type payment = testutil.RequestPayment
-
-func startMerchant(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	t.Parallel()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
 
 // setMarchTime moves the clock to a time in Asia/Kolkata; it starts on the 10th.
 func setMarchTime(env *testutil.Env, day, hour, minute int) {

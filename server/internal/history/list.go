@@ -52,13 +52,13 @@ func (s *Service) newFilter(principal auth.Principal, params api.ListTransaction
 		pageSize:   database.PageRequest{Limit: params.Limit}.GetSize(),
 	}
 	if params.Type != nil {
-		if !slices.Contains(allTypes, *params.Type) {
+		if !params.Type.Valid() {
 			return filter{}, apperror.NewFieldError("type", api.FieldErrorCodeInvalid)
 		}
 		criteria.transactionType = *params.Type
 	}
 	if params.Status != nil {
-		if !slices.Contains(allStatuses, *params.Status) {
+		if !params.Status.Valid() {
 			return filter{}, apperror.NewFieldError("status", api.FieldErrorCodeInvalid)
 		}
 		criteria.status = *params.Status

@@ -14,13 +14,13 @@ import (
 )
 
 func TestNewBusinessHasAnEmptyList(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	assert.JSONEq(t, `{"items": [], "nextCursor": null}`, string(owner.Get("/transactions").Body))
 }
 
 func TestTransactionShowsItsRequestInListAndDetail(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	id := env.PayNewRequest(cashier, payment{AmountPaise: 250_00, Note: "Bill 4", UPIRef: "001234567890"})
 
@@ -35,7 +35,7 @@ func TestTransactionShowsItsRequestInListAndDetail(t *testing.T) {
 }
 
 func TestEveryTypeAndStatusFilterEqualsTheFilteredFullList(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	accountID := env.AddBankAccount(owner)
 	for _, status := range []api.WithdrawalUpdateStatus{"paid", "processing", "rejected", "reversed"} {
 		env.PayNewRequest(owner, payment{AmountPaise: 500_00, FeePaise: 59})
@@ -66,7 +66,7 @@ func TestEveryTypeAndStatusFilterEqualsTheFilteredFullList(t *testing.T) {
 }
 
 func TestDateFiltersAreInclusiveKolkataDays(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	setMarchTime(env, 10, 23, 59)
 	tenth := env.Pay(owner, 100)
 	setMarchTime(env, 11, 0, 10)
@@ -78,7 +78,7 @@ func TestDateFiltersAreInclusiveKolkataDays(t *testing.T) {
 }
 
 func TestPagingWhilePaymentsArriveNeitherSkipsNorRepeats(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	var expected []uuid.UUID
 	for range 10 {
 		expected = append(expected, env.Pay(owner, 100))
@@ -99,7 +99,7 @@ func TestPagingWhilePaymentsArriveNeitherSkipsNorRepeats(t *testing.T) {
 }
 
 func TestPagingKeepsRowsWithEqualTimestamps(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertPayments(env, owner, 9, "CASE WHEN number % 2 = 0 THEN 'Table 1' ELSE '' END")
 	env.ExecuteSQL("UPDATE transactions SET created_at = ?", testutil.StartTime)
 	expected := listIDs(owner, "")
@@ -110,7 +110,7 @@ func TestPagingKeepsRowsWithEqualTimestamps(t *testing.T) {
 }
 
 func TestInvalidParametersNameTheirField(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	for _, path := range []string{"/transactions", "/totals", "/statement"} {
 		owner.Get(path+"?from=2026-03-11&to=2026-03-10").RequireFieldError("to", api.FieldErrorCodeDateRangeReversed)
@@ -124,7 +124,7 @@ func TestInvalidParametersNameTheirField(t *testing.T) {
 }
 
 func TestAnotherBusinessSeesNothing(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := env.PayNewRequest(owner, payment{AmountPaise: 4821_00, Note: "Bill 4821", UPIRef: "600000004821"})
 	stranger := env.RegisterMerchant()
 
@@ -137,7 +137,7 @@ func TestAnotherBusinessSeesNothing(t *testing.T) {
 }
 
 func TestLedgerIsPagedWithARunningBalance(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 100_00)
 	env.PayNewRequest(owner, payment{AmountPaise: 50_00, FeePaise: 59})
 

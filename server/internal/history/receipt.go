@@ -4,7 +4,6 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"regexp"
 
 	"github.com/google/uuid"
 
@@ -12,11 +11,9 @@ import (
 	"bohni/server/internal/apperror"
 	"bohni/server/internal/auth"
 	"bohni/server/internal/database"
+	"bohni/server/internal/input"
 	"bohni/server/internal/ledger"
 )
-
-// tokenPattern is the alphabet of rand.Text.
-var tokenPattern = regexp.MustCompile(`^[A-Z2-7]+$`)
 
 // Receipt is what anyone who holds a receipt's link may see.
 type Receipt struct {
@@ -45,24 +42,21 @@ func (s *Service) CreateReceipt(ctx context.Context, principal auth.Principal, t
 
 // GetReceipt returns the receipt with token, which can be any text, or not_found.
 func (s *Service) GetReceipt(ctx context.Context, token string) (Receipt, error) {
-	if !tokenPattern.MatchString(token) {
+	if !input.IsStorable(token) {
 		return Receipt{}, apperror.NewNotFound("receipt")
 	}
-	var row struct {
+	type receiptRow struct {
 		ledger.Transaction
 		BusinessName string
 	}
-	err := s.db.WithContext(ctx).Table("receipts").
+	query := s.db.WithContext(ctx).Table("receipts").
 		Select("transactions.*, businesses.display_name AS business_name").
 		Joins("JOIN transactions ON transactions.id = receipts.transaction_id").
 		Joins("JOIN businesses ON businesses.id = transactions.business_id").
-		Where("receipts.token = ?", token).
-		Take(&row).Error
-	if database.IsNotFound(err) {
-		return Receipt{}, apperror.NewNotFound("receipt")
-	}
+		Where("receipts.token = ?", token)
+	row, err := database.TakeRow[receiptRow](query, apperror.NewNotFound("receipt"))
 	if err != nil {
-		return Receipt{}, fmt.Errorf("find receipt: %w", err)
+		return Receipt{}, err
 	}
 	return Receipt{BusinessName: row.BusinessName, Transaction: row.ForCashier().ToAPI()}, nil
 }

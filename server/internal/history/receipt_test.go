@@ -27,7 +27,7 @@ func loadReceipt(t *testing.T, env *testutil.Env, receiptURL string) history.Rec
 }
 
 func TestEachTransactionHasOneReceiptLink(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := env.Pay(owner, 100)
 
 	expected := createReceiptURL(owner, id)
@@ -37,7 +37,7 @@ func TestEachTransactionHasOneReceiptLink(t *testing.T) {
 }
 
 func TestReceiptShowsThePaymentWithoutItsCollector(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	id := env.PayNewRequest(owner, payment{Note: "Bill 4"})
 
 	actual := loadReceipt(t, env, createReceiptURL(owner, id))
@@ -48,7 +48,7 @@ func TestReceiptShowsThePaymentWithoutItsCollector(t *testing.T) {
 }
 
 func TestReceiptOfAWithdrawalHasNoBankDetails(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 500_00)
 	withdrawal := owner.Withdraw(env.AddBankAccount(owner), 100_00)
 	env.ReportPayout(withdrawal.ID, "rejected")
@@ -60,7 +60,7 @@ func TestReceiptOfAWithdrawalHasNoBankDetails(t *testing.T) {
 }
 
 func TestUnknownReceiptTokenIsNotFound(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	createReceiptURL(owner, env.Pay(owner, 100))
 
 	for _, token := range []string{"", "ABCDEFGHIJKLMNOPQRSTUVWXYZ", "\x00", "\xff", "%"} {

@@ -3,12 +3,14 @@ package history_test
 import (
 	"testing"
 
+	"bohni/server/internal/testutil"
+
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 )
 
 func TestSearchFindsAReferenceWholeSpacedOrByItsLastDigits(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := []uuid.UUID{env.PayNewRequest(owner, payment{UPIRef: "001234560789"})}
 	env.PayNewRequest(owner, payment{UPIRef: "078900123456"})
 
@@ -18,7 +20,7 @@ func TestSearchFindsAReferenceWholeSpacedOrByItsLastDigits(t *testing.T) {
 }
 
 func TestSearchFindsAnAmountAsPeopleTypeIt(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := []uuid.UUID{env.Pay(owner, 1250_50)}
 	env.Pay(owner, 1250_05)
 
@@ -30,7 +32,7 @@ func TestSearchFindsAnAmountAsPeopleTypeIt(t *testing.T) {
 func TestSearchFindsPartOfANoteAsText(t *testing.T) {
 	for name, newerCount := range map[string]int{"among recent payments": 0, "through the index": 400} {
 		t.Run(name, func(t *testing.T) {
-			env, owner := startMerchant(t)
+			env, owner := testutil.StartWithMerchant(t)
 			notesByText := map[string]string{
 				"SAMOSA": "Tea and samosa",
 				"ivery":  "Home delivery",
@@ -62,7 +64,7 @@ func TestSearchFindsPartOfANoteAsText(t *testing.T) {
 }
 
 func TestNoteWithTheTrigramsInAnotherOrderIsNoMatch(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.PayNewRequest(owner, payment{Note: "ice ric"})
 	insertPayments(env, owner, 400, "''")
 
@@ -70,7 +72,7 @@ func TestNoteWithTheTrigramsInAnotherOrderIsNoMatch(t *testing.T) {
 }
 
 func TestNoteSearchPagesThroughEveryMatchAtAnyFrequency(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertPayments(env, owner, 7000, `concat(
 		CASE WHEN number % 20 = 0 THEN 'daily ' END,
 		CASE WHEN number % 140 = 0 THEN 'weekly ' END,
@@ -85,7 +87,7 @@ func TestNoteSearchPagesThroughEveryMatchAtAnyFrequency(t *testing.T) {
 }
 
 func TestNumberMatchesAmountsReferencesAndNotesOnce(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	byAmount := env.PayNewRequest(owner, payment{AmountPaise: 4821_00})
 	byAll := env.PayNewRequest(owner, payment{AmountPaise: 4821_00, UPIRef: "700000004821", Note: "4821"})
 	byReference := env.PayNewRequest(owner, payment{UPIRef: "800000004821"})
@@ -96,7 +98,7 @@ func TestNumberMatchesAmountsReferencesAndNotesOnce(t *testing.T) {
 }
 
 func TestSearchCombinesWithFilters(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	failed := env.PayNewRequest(owner, payment{AmountPaise: 4821_00, UPIRef: "700000004821", Note: "4821", Status: "failed"})
 	setMarchTime(env, 11, 9, 0)
 	paid := env.PayNewRequest(owner, payment{AmountPaise: 4821_00, UPIRef: "800000004821", Note: "4821"})
@@ -108,7 +110,7 @@ func TestSearchCombinesWithFilters(t *testing.T) {
 }
 
 func TestBlankSearchMatchesEverything(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	expected := []uuid.UUID{env.Pay(owner, 100)}
 
 	assert.Equal(t, expected, searchIDs(owner, "  "))

@@ -6,10 +6,11 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"bohni/server/api"
+	"bohni/server/internal/testutil"
 )
 
 func TestTotalsSumEachKolkataDayOfTheRange(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	for _, day := range []int{10, 11, 13, 14} {
 		setMarchTime(env, day, 13, 0)
 		env.Pay(owner, int64(day)*100)
@@ -32,7 +33,7 @@ func TestTotalsSumEachKolkataDayOfTheRange(t *testing.T) {
 }
 
 func TestTotalsListCollectorsLargestFirst(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cashier := env.InviteCashier(owner)
 	env.PayNewRequest(owner, payment{AmountPaise: 9_00})
 	env.Pay(owner, 20_00)
@@ -49,7 +50,7 @@ func TestTotalsListCollectorsLargestFirst(t *testing.T) {
 }
 
 func TestTotalsCountSuccessfulCollectionsOnly(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.PayNewRequest(owner, payment{AmountPaise: 500_00, FeePaise: 59})
 	env.PayNewRequest(owner, payment{Status: "failed"})
 	env.ReportPayout(owner.Withdraw(env.AddBankAccount(owner), 100_00).ID, "reversed")

@@ -4,8 +4,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"strings"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -14,6 +12,7 @@ import (
 
 	"bohni/server/api"
 	"bohni/server/internal/apperror"
+	"bohni/server/internal/input"
 )
 
 var validationOptions = &openapi3filter.Options{
@@ -33,14 +32,14 @@ var errMalformedBody = apperror.New(api.ErrorCodeValidationFailed,
 
 // validateRequest checks the parameters and the JSON body against the contract.
 func validateRequest(c *gin.Context, current *operation) error {
-	input := &openapi3filter.RequestValidationInput{Request: c.Request, Options: validationOptions}
+	validationInput := &openapi3filter.RequestValidationInput{Request: c.Request, Options: validationOptions}
 	fields := apperror.FieldErrors{}
-	validateParameters(c, input, current.spec.Parameters, fields)
+	validateParameters(c, validationInput, current.spec.Parameters, fields)
 	if current.jsonSchema == nil {
 		return fields.ToError()
 	}
 
-	if err := openapi3filter.ValidateRequestBody(c.Request.Context(), input, current.spec.RequestBody.Value); err != nil {
+	if err := openapi3filter.ValidateRequestBody(c.Request.Context(), validationInput, current.spec.RequestBody.Value); err != nil {
 		addBodyErrors(fields, err)
 		if len(fields) == 0 {
 			return errMalformedBody
@@ -49,36 +48,31 @@ func validateRequest(c *gin.Context, current *operation) error {
 	}
 	object, _ := c.Request.Body.(interface{ ValidatedValue() any }).ValidatedValue().(map[string]any)
 	for name := range current.jsonSchema.Properties {
-		if text, ok := object[name].(string); ok && !isStorableText(text) {
+		if text, ok := object[name].(string); ok && !input.IsStorable(text) {
 			fields.Add(name, api.FieldErrorCodeInvalid)
 		}
 	}
 	return fields.ToError()
 }
 
-func validateParameters(c *gin.Context, input *openapi3filter.RequestValidationInput, parameters openapi3.Parameters, fields apperror.FieldErrors) {
+func validateParameters(c *gin.Context, validationInput *openapi3filter.RequestValidationInput, parameters openapi3.Parameters, fields apperror.FieldErrors) {
 	if len(parameters) == 0 {
 		return
 	}
-	input.PathParams = make(map[string]string, len(c.Params))
+	validationInput.PathParams = make(map[string]string, len(c.Params))
 	for _, parameter := range c.Params {
-		input.PathParams[parameter.Key] = parameter.Value
+		validationInput.PathParams[parameter.Key] = parameter.Value
 	}
 	for _, parameter := range parameters {
 		name := parameter.Value.Name
-		if err := openapi3filter.ValidateParameter(c.Request.Context(), input, parameter.Value); err != nil {
+		if err := openapi3filter.ValidateParameter(c.Request.Context(), validationInput, parameter.Value); err != nil {
 			schemaError, _ := errors.AsType[*openapi3.SchemaError](err)
 			fields.Add(name, getFieldErrorCode(schemaError))
 		}
-		if values := input.GetQueryParams()[name]; len(values) > 1 || (len(values) == 1 && !isStorableText(values[0])) {
+		if values := validationInput.GetQueryParams()[name]; len(values) > 1 || (len(values) == 1 && !input.IsStorable(values[0])) {
 			fields.Add(name, api.FieldErrorCodeInvalid)
 		}
 	}
-}
-
-// isStorableText reports whether PostgreSQL accepts text.
-func isStorableText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
 }
 
 // addBodyErrors records each schema error in err under its top-level field.

@@ -24,13 +24,6 @@ const (
 	balanceColumn
 )
 
-func startMerchant(t *testing.T) (*testutil.Env, *testutil.User) {
-	t.Helper()
-	t.Parallel()
-	env := testutil.Start(t)
-	return env, env.RegisterMerchant()
-}
-
 // downloadRows returns the rows of a statement, after its header.
 func downloadRows(t *testing.T, owner *testutil.User, query string) [][]string {
 	t.Helper()

@@ -1,13 +1,13 @@
 package statement
 
 import (
-	"fmt"
 	"strings"
 	"time"
 	"unicode"
 
 	"bohni/server/api"
 	"bohni/server/internal/clock"
+	"bohni/server/internal/money"
 )
 
 // row is one line of the statement: a ledger entry, or a balance with no amount.
@@ -32,25 +32,16 @@ func (r row) formatCells(details string) []string {
 		timeOfDay = r.CreatedAt.In(clock.Kolkata).Format(time.TimeOnly)
 	}
 	if r.AmountPaise > 0 {
-		credit = formatRupees(r.AmountPaise)
+		credit = money.FormatDecimal(r.AmountPaise)
 	}
 	if r.AmountPaise < 0 {
-		debit = formatRupees(-r.AmountPaise)
+		debit = money.FormatDecimal(-r.AmountPaise)
 	}
 	return []string{
 		date, timeOfDay, details,
 		formatText(r.Reference), formatText(r.PayerVPAMasked), formatText(r.Note), formatText(r.CollectedBy),
-		credit, debit, formatRupees(r.BalancePaise), r.TransactionID,
+		credit, debit, money.FormatDecimal(r.BalancePaise), r.TransactionID,
 	}
-}
-
-// formatRupees omits the symbol and grouping, so that a spreadsheet reads a number.
-func formatRupees(paise int64) string {
-	sign := ""
-	if paise < 0 {
-		sign, paise = "-", -paise
-	}
-	return fmt.Sprintf("%s%d.%02d", sign, paise/100, paise%100)
 }
 
 // formatText returns a cell that a spreadsheet shows as exactly text. CSV quotes

@@ -14,7 +14,7 @@ import (
 )
 
 func TestStatementListsEachEntryBetweenItsBalances(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 100_00)
 	env.Clock.Advance(24 * time.Hour)
 	env.PayNewRequest(owner, testutil.RequestPayment{AmountPaise: 250_50, FeePaise: 59, UPIRef: "001234567890"})
@@ -35,7 +35,7 @@ func TestStatementListsEachEntryBetweenItsBalances(t *testing.T) {
 }
 
 func TestPaymentRowShowsKolkataTimePayerAndCollector(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Clock.Set(time.Date(2026, time.March, 10, 18, 40, 0, 0, time.UTC))
 	env.PayNewRequest(owner, testutil.RequestPayment{})
 
@@ -48,7 +48,7 @@ func TestPaymentRowShowsKolkataTimePayerAndCollector(t *testing.T) {
 }
 
 func TestNotesThatASpreadsheetWouldInterpretAreStringConstants(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	cases := [][2]string{
 		{"Tea and samosa", "Tea and samosa"},
 		{"दो चाय", "दो चाय"},
@@ -71,7 +71,7 @@ func TestNotesThatASpreadsheetWouldInterpretAreStringConstants(t *testing.T) {
 }
 
 func TestHindiStatementTranslatesItsFixedText(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 100)
 
 	actual := downloadRows(t, owner, "language=hi")
@@ -80,7 +80,7 @@ func TestHindiStatementTranslatesItsFixedText(t *testing.T) {
 }
 
 func TestBalancesReconcileForAnyRange(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertEntries(env, owner, 50*24)
 	cases := []struct {
 		query                            string
@@ -104,21 +104,21 @@ func TestBalancesReconcileForAnyRange(t *testing.T) {
 }
 
 func TestNegativeBalanceBelowOneRupeeKeepsItsSign(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.PayNewRequest(owner, testutil.RequestPayment{AmountPaise: 1_00, FeePaise: 1_05})
 
 	assert.Equal(t, []string{"0.00", "1.00", "-0.05", "-0.05"}, getColumn(downloadRows(t, owner, ""), balanceColumn))
 }
 
 func TestStatementOmitsOtherBusinesses(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(env.RegisterMerchant(), 100)
 
 	assert.Equal(t, []string{"0.00", "0.00"}, getColumn(downloadRows(t, owner, ""), balanceColumn))
 }
 
 func TestFileNameStatesTheRange(t *testing.T) {
-	_, owner := startMerchant(t)
+	_, owner := testutil.StartWithMerchant(t)
 
 	actual := owner.Get("/statement?from=2026-03-01").Header.Get("Content-Disposition")
 
@@ -126,7 +126,7 @@ func TestFileNameStatesTheRange(t *testing.T) {
 }
 
 func TestCashierCannotExport(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 
 	env.InviteCashier(owner).Get("/statement").RequireError(http.StatusForbidden, api.ErrorCodeOwnerOnly)
 }

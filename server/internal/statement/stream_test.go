@@ -46,7 +46,7 @@ func readStatement(t *testing.T, baseURL string, owner *testutil.User) (string, 
 }
 
 func TestLedgerThatDoesNotAddUpFailsTheDownload(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertEntries(env, owner, 600)
 	env.ExecuteSQL(`INSERT INTO ledger_entries VALUES (?, 1201, gen_random_uuid(), 100, 60100, now())`, owner.BusinessID)
 
@@ -58,7 +58,7 @@ func TestLedgerThatDoesNotAddUpFailsTheDownload(t *testing.T) {
 }
 
 func TestDatabaseErrorMidwayWritesNoClosingBalance(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertEntries(env, owner, 600)
 	var actual strings.Builder
 
@@ -74,7 +74,7 @@ func TestDatabaseErrorMidwayWritesNoClosingBalance(t *testing.T) {
 }
 
 func TestNoConnectionIsHeldWhileWriting(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	insertEntries(env, owner, 600)
 	pool, err := env.DB.DB()
 	require.NoError(t, err)
@@ -89,7 +89,7 @@ func TestNoConnectionIsHeldWhileWriting(t *testing.T) {
 }
 
 func TestPaymentDuringAnExportIsLeftOut(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	env.Pay(owner, 1_00)
 	export := openExport(t, env, owner.BusinessID)
 	laterID := env.Pay(owner, 2_00)
@@ -102,7 +102,7 @@ func TestPaymentDuringAnExportIsLeftOut(t *testing.T) {
 }
 
 func TestServerWriteTimeoutDoesNotCutTheDownload(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	server := httptest.NewUnstartedServer(env.App.Handler)
 	server.Config.WriteTimeout = time.Nanosecond
 	server.Start()
@@ -115,7 +115,7 @@ func TestServerWriteTimeoutDoesNotCutTheDownload(t *testing.T) {
 }
 
 func TestBusinessAtItsExportLimitIsRefusedUntilOneEnds(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	var export *statement.Export
 	for range statement.MaxExportsPerBusiness {
 		export = openExport(t, env, owner.BusinessID)
@@ -130,7 +130,7 @@ func TestBusinessAtItsExportLimitIsRefusedUntilOneEnds(t *testing.T) {
 }
 
 func TestInstanceAtItsExportLimitAsksForARetry(t *testing.T) {
-	env, owner := startMerchant(t)
+	env, owner := testutil.StartWithMerchant(t)
 	for range statement.MaxExports {
 		openExport(t, env, uuid.New())
 	}
