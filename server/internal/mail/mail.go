@@ -15,9 +15,13 @@ import (
 	"bohni/server/internal/config"
 )
 
-// sendTimeout is below the app's 15 s request timeout, so that the user is told
-// about a silent mail server.
-const sendTimeout = 5 * time.Second
+const (
+	// phaseTimeout bounds each phase of an SMTP session, such as its greeting.
+	phaseTimeout = 5 * time.Second
+	// sessionTimeout is below the app's 15 s request timeout, so that the user is
+	// told about a mail server that is slow in every phase.
+	sessionTimeout = 10 * time.Second
+)
 
 // Sender sends plain text over SMTP. It is safe for concurrent use.
 type Sender struct {
@@ -52,25 +56,42 @@ func (s *Sender) Send(ctx context.Context, mobile, subject, body string) error {
 	message.Subject(subject)
 	message.SetBodyString(gomail.TypeTextPlain, body)
 
-	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
-	defer cancel()
-	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send mail: %w", err)
-	}
-	return nil
+	return runSession(ctx, func(ctx context.Context) error {
+		return s.client.DialAndSendWithContext(ctx, message)
+	})
 }
 
 // CheckServer connects to the SMTP server as Send does, and sends nothing.
 func (s *Sender) CheckServer(ctx context.Context) error {
-	connection, err := s.client.DialToSMTPClientWithContext(ctx)
-	if err != nil {
-		return fmt.Errorf("connect to mail server: %w", err)
+	return runSession(ctx, func(ctx context.Context) error {
+		connection, err := s.client.DialToSMTPClientWithContext(ctx)
+		if err != nil {
+			return err
+		}
+		return s.client.CloseWithSMTPClient(connection)
+	})
+}
+
+// runSession returns when session does, or when ctx or sessionTimeout ends.
+// go-mail applies a context only to dialling; phaseTimeout ends an abandoned session.
+func runSession(ctx context.Context, session func(context.Context) error) (err error) {
+	ctx, cancel := context.WithTimeout(ctx, sessionTimeout)
+	defer cancel()
+	result := make(chan error, 1)
+	go func() { result <- session(ctx) }()
+	select {
+	case err = <-result:
+	case <-ctx.Done():
+		err = ctx.Err()
 	}
-	return s.client.CloseWithSMTPClient(connection)
+	if err != nil {
+		return fmt.Errorf("SMTP session: %w", err)
+	}
+	return nil
 }
 
 func buildClientOptions(server *url.URL) []gomail.Option {
-	options := []gomail.Option{gomail.WithTimeout(sendTimeout)}
+	options := []gomail.Option{gomail.WithTimeout(phaseTimeout)}
 	authType := gomail.SMTPAuthAutoDiscover
 	switch {
 	case server.Scheme == "smtps":

@@ -1,6 +1,8 @@
 package mail_test
 
 import (
+	"context"
+	"net"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -51,4 +53,22 @@ func TestSilentServerTimesOut(t *testing.T) {
 	proxy.Hang()
 
 	assert.ErrorContains(t, sendMessage(t, proxy.URL, "text"), "timeout")
+}
+
+func TestSendEndsWithItsContextAfterConnecting(t *testing.T) {
+	t.Parallel()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+	sender := newSender(t, "smtp://"+listener.Addr().String())
+	ctx, cancel := context.WithCancel(t.Context())
+	result := make(chan error, 1)
+	go func() { result <- sender.Send(ctx, mobile, "Bohni code", "text") }()
+	connection, err := listener.Accept()
+	require.NoError(t, err)
+	defer connection.Close()
+
+	cancel()
+
+	assert.ErrorIs(t, <-result, context.Canceled)
 }
