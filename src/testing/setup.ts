@@ -2,11 +2,10 @@ import '@shopify/flash-list/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import {
   focusManager,
-  notifyManager,
   onlineManager,
   timeoutManager,
 } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { ModalProps } from 'react-native';
 import { applyLanguage } from '../locales';
@@ -41,9 +40,6 @@ Object.assign(Modal.prototype, {
 // A busy machine can take longer than the default second to render a screen.
 configure({ asyncUtilTimeout: 10_000 });
 
-// Queries notify their components from a timer, outside any act() of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
-
 // The cache's week-long garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout(callback, delayMs) {
@@ -68,4 +64,4 @@ beforeEach(async () => {
 });
 
 // The automatic cleanup first yields to timers, which then update the app outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
