@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -48,6 +49,7 @@ func newServeCommand() *cobra.Command {
 // runServer serves until ctx is cancelled. It finishes the requests in progress
 // before it stops live delivery, so that their events still reach the sockets.
 func runServer(ctx context.Context, settings config.Server, logger *slog.Logger) error {
+	defer runtime.KeepAlive(newHeapBallast())
 	tlsConfig, err := loadTLSConfig(settings)
 	if err != nil {
 		return err
