@@ -42,7 +42,6 @@ func padPNG(t *testing.T, size int) []byte {
 }
 
 func TestImageIsServedWithTheTypeOfItsContent(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 	for expectedType, content := range map[string][]byte{
 		"image/png":  testutil.EncodePNG(t),
@@ -59,7 +58,6 @@ func TestImageIsServedWithTheTypeOfItsContent(t *testing.T) {
 }
 
 func TestOtherContentIsRefusedWhateverItsFileName(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 
 	for _, content := range []string{"", "<svg></svg>", "GIF89a", "%PDF-1.7"} {
@@ -76,7 +74,6 @@ func TestFileIsStoredUnderItsID(t *testing.T) {
 }
 
 func TestFileAtTheSizeLimitIsAccepted(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Upload(padPNG(t, ticket.MaxAttachmentBytes)).RequireStatus(http.StatusCreated)
@@ -92,7 +89,6 @@ func TestFileAboveTheSizeLimitLeavesNothingBehind(t *testing.T) {
 }
 
 func TestFormWithoutTheFileFieldIsRefused(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 
 	owner.Do(owner.NewUploadRequest("photo", testutil.EncodePNG(t))).RequireFieldError("file", api.FieldErrorCodeRequired)
@@ -117,14 +113,12 @@ func TestMessageTakesOnlyTheSendersUnusedUpload(t *testing.T) {
 }
 
 func TestEmptyMessageNeedsAnAttachment(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 
 	postMessage(owner, owner.CreateTicket().ID, object{"body": " "}).RequireFieldError("body", api.FieldErrorCodeRequired)
 }
 
 func TestUnusedUploadsAreLimited(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 	for range ticket.MaxUnusedAttachmentsPerUser {
 		owner.UploadImage()

@@ -92,7 +92,6 @@ func TestRequestIDOfAnotherTicketConflicts(t *testing.T) {
 }
 
 func TestRetriedMessageIsStoredOnce(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 	id := owner.CreateTicket().ID
 	body := object{"requestId": testutil.NewRequestID(), "body": "Any news?"}
@@ -105,7 +104,6 @@ func TestRetriedMessageIsStoredOnce(t *testing.T) {
 }
 
 func TestTicketsArePagedNewestFirst(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 	oldest, middle, newest := owner.CreateTicket().ID, owner.CreateTicket().ID, owner.CreateTicket().ID
 
@@ -160,7 +158,6 @@ func TestClosedTicketRefusesAMessage(t *testing.T) {
 }
 
 func TestUnansweredTicketsAreLimited(t *testing.T) {
-	t.Parallel()
 	_, owner := testutil.StartWithMerchant(t)
 	for range ticket.MaxOpenTicketsPerUser {
 		owner.CreateTicket()
