@@ -81,7 +81,7 @@ export function OptionPickerModal<Value extends string | null | undefined>({
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     flexDirection: 'row',

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useErrorText, useIsOnline } from '../../../hooks';
+import {
+  useErrorText,
+  useIsCompact,
+  useIsKeyboardVisible,
+  useIsOnline,
+} from '../../../hooks';
 import { ApiError, hasErrorCode } from '../../../services';
 import type { BankAccount, Withdrawal } from '../../../types';
 import { formatBankAccount, formatRupees, parseRupees } from '../../../utils';
@@ -33,6 +38,8 @@ export function WithdrawModal({
   const { describeError, setFormErrors } = useErrorText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {
     mutation,
     unconfirmedAttempt,
@@ -222,7 +229,14 @@ export function WithdrawModal({
             isDisabled={!isOnline || accounts.length === 0}
             onPress={handleContinue}
           />
-          <Button label={t('common.cancel')} variant="link" onPress={onClose} />
+          {/* Above a low screen's keyboard, the amount's error needs this row. */}
+          {!(isCompact && isKeyboardVisible) && (
+            <Button
+              label={t('common.cancel')}
+              variant="link"
+              onPress={onClose}
+            />
+          )}
         </>
       }
     >
