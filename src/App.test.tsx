@@ -10,7 +10,7 @@ import {
   FakeWebSocket,
   pushLiveMessage,
   renderApp,
-  SESSION_TOKEN,
+  getSessionToken,
   setOnline,
 } from './testing';
 
@@ -33,7 +33,7 @@ test('authenticates the socket with its first message', async () => {
 
   const { url, sentMessages } = FakeWebSocket.getLatest();
   expect(url).toBe('wss://api.bohni.test/live');
-  expect(sentMessages).toEqual([{ type: 'auth', token: SESSION_TOKEN }]);
+  expect(sentMessages).toEqual([{ type: 'auth', token: getSessionToken() }]);
 });
 
 test('closes the socket in the background, where Android pauses timers', async () => {

@@ -16,7 +16,13 @@ import { createFakeServices } from './fakeServices';
 import { FakeWebSocket } from './FakeWebSocket';
 import { buildMe, buildPage, buildWallet } from './fixtures';
 
-export const SESSION_TOKEN = 'session-token';
+/**
+ * Each test is its own session. With a shared token, a throttled cache write of
+ * one test would pass for the next test's stored cache.
+ */
+export function getSessionToken(): string {
+  return `token-${encodeURIComponent(expect.getState().currentTestName ?? '')}`;
+}
 
 type StackRoute = {
   [Name in keyof RootStackParamList]: {
@@ -76,7 +82,7 @@ export async function renderApp({
   axios.defaults.adapter = server.adapter;
   FakeWebSocket.install();
   const services = createFakeServices(
-    isSignedIn ? SESSION_TOKEN : null,
+    isSignedIn ? getSessionToken() : null,
     locale
   );
   const routes = [

@@ -7,7 +7,7 @@ import {
   createFakeServer,
   networkFailure,
   renderApp,
-  SESSION_TOKEN,
+  getSessionToken,
   setOnline,
 } from '../../../testing';
 import type { FakeServer } from '../../../testing';
@@ -35,7 +35,7 @@ test('signs out without waiting for the response', async () => {
 
   await signOut(server);
 
-  expect(listAuthorizations(server)).toEqual([`Bearer ${SESSION_TOKEN}`]);
+  expect(listAuthorizations(server)).toEqual([`Bearer ${getSessionToken()}`]);
 });
 
 test('ends the server session once the connection returns', async () => {
@@ -47,8 +47,8 @@ test('ends the server session once the connection returns', async () => {
 
   await waitFor(() =>
     expect(listAuthorizations(server)).toEqual([
-      `Bearer ${SESSION_TOKEN}`,
-      `Bearer ${SESSION_TOKEN}`,
+      `Bearer ${getSessionToken()}`,
+      `Bearer ${getSessionToken()}`,
     ])
   );
 });
