@@ -50,8 +50,8 @@ END
 $$;
 -- +goose StatementEnd
 
--- A short pending list bounds both the merge that a confirmation can trigger
+-- The shortest pending list bounds both the merge that a confirmation can trigger
 -- and the unindexed entries that every search reads.
 CREATE INDEX transactions_by_note ON transactions USING gin (get_note_trigrams(business_id, note))
-    WITH (gin_pending_list_limit = 256)
+    WITH (gin_pending_list_limit = 64)
     WHERE note <> '';
