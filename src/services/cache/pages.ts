@@ -8,7 +8,7 @@ export type PagedData<Item> = InfiniteData<Page<Item>>;
 export const MAX_FIRST_PAGE_SIZE = 1000;
 
 /** Follows a page that was cut, for which no cursor exists. Loading it starts the list again. */
-export const RESTART_CURSOR = '';
+const RESTART_CURSOR = '';
 
 export function isPagedData(data: unknown): data is PagedData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;

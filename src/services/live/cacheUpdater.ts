@@ -26,6 +26,8 @@ import { updateQueryAndResponse } from '../cache/updateQuery';
 import { createBatcher } from './batcher';
 
 const REFRESH_INTERVAL_MS = 2000;
+// Leaves time for a payment's other events, and for its result to be drawn first.
+const REFRESH_DELAY_MS = 300;
 const BATCH_INTERVAL_MS = 500;
 
 export type LiveEvent = Exclude<LiveMessage, Schemas['LiveSignal']>;
@@ -34,18 +36,22 @@ export type LiveEvent = Exclude<LiveMessage, Schemas['LiveSignal']>;
 export function createCacheUpdater(queryClient: QueryClient, api: ApiClient) {
   const queryCache = queryClient.getQueryCache();
   const staleKeys = new Map<string, QueryKey>();
+  let hasNewLedgerEntries = false;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   const refresh = createThrottle(() => {
-    // One event marks several keys; they are refreshed together once it has been applied.
-    void Promise.resolve().then(refreshStaleKeys);
+    refreshTimer = setTimeout(refreshStaleData, REFRESH_DELAY_MS);
   }, REFRESH_INTERVAL_MS);
-  const ledgerRefresh = createThrottle(loadNewEntries, REFRESH_INTERVAL_MS);
   const transactionBatcher = createBatcher(
     applyTransactions,
     BATCH_INTERVAL_MS
   );
   const walletBatcher = createBatcher(applyWallets, BATCH_INTERVAL_MS);
 
-  function refreshStaleKeys() {
+  function refreshStaleData() {
+    if (hasNewLedgerEntries) {
+      hasNewLedgerEntries = false;
+      loadNewEntries();
+    }
     for (const [hash, queryKey] of [...staleKeys]) {
       // A request in flight may predate the event, and cancelling it could starve a slow network.
       if (queryClient.isFetching({ queryKey }) > 0) {
@@ -118,7 +124,7 @@ export function createCacheUpdater(queryClient: QueryClient, api: ApiClient) {
       .findAll({ queryKey: queryKeys.transactionLists })
       .forEach(({ queryKey }) => updateList(queryKey, transactions));
     if (transactions.some(({ status }) => status === 'success')) {
-      ledgerRefresh.run();
+      hasNewLedgerEntries = true;
       markStale(queryKeys.allTotals);
     }
   }
@@ -169,7 +175,7 @@ export function createCacheUpdater(queryClient: QueryClient, api: ApiClient) {
   function stop() {
     staleKeys.clear();
     refresh.cancel();
-    ledgerRefresh.cancel();
+    clearTimeout(refreshTimer);
     transactionBatcher.cancel();
     walletBatcher.cancel();
   }

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -47,6 +48,17 @@ function ResultMark({ hasWarning }: { hasWarning: boolean }) {
   );
 }
 
+/** Mounts its many pieces in a later render, so that they do not delay the result. */
+function DeferredConfetti() {
+  const { Confetti } = useServices();
+  const isMounted = useDeferredValue(true, false);
+  return (
+    <View aria-hidden style={styles.confetti}>
+      {isMounted && <Confetti colors={CONFETTI_COLORS} />}
+    </View>
+  );
+}
+
 interface PaidViewProps {
   request: CollectionRequest;
   transactionId: string;
@@ -55,7 +67,6 @@ interface PaidViewProps {
 /** The result of a paid request. It stays until the cashier leaves it. */
 export function PaidView({ request, transactionId }: PaidViewProps) {
   const { t } = useTranslation();
-  const { Confetti } = useServices();
   const isCompact = useIsCompact();
   const isMotionReduced = useReducedMotion();
   const returnToCollect = useReturnToCollect();
@@ -69,11 +80,7 @@ export function PaidView({ request, transactionId }: PaidViewProps) {
   return (
     <View style={styles.screen}>
       {/* Behind the screen, so that it never covers the amount. */}
-      {!warning && !isMotionReduced && (
-        <View aria-hidden style={styles.confetti}>
-          <Confetti colors={CONFETTI_COLORS} />
-        </View>
-      )}
+      {!warning && !isMotionReduced && <DeferredConfetti />}
       <Screen
         footer={
           <>

@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { TextInput } from 'react-native';
 import { spacing } from '../../../theme';
 import { IconButton, TextField } from '../../ui';
 
@@ -14,20 +15,29 @@ interface SearchFieldProps {
   onSearch: (search: string) => void;
 }
 
-/** Holds the typed text itself, so that a key press renders this field and not the list. */
+/** The input is uncontrolled, so a key press renders nothing. */
 export function SearchField({ onSearch }: SearchFieldProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const search = text.trim();
-  const submitSearch = useEffectEvent(onSearch);
+  const inputRef = useRef<TextInput>(null);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [hasText, setHasText] = useState(false);
 
-  useEffect(() => {
-    const timer = setTimeout(
-      () => submitSearch(search),
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  function handleChangeText(text: string) {
+    const search = text.trim();
+    setHasText(text !== '');
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(
+      () => onSearch(search),
       search ? SEARCH_DEBOUNCE_MS : 0
     );
-    return () => clearTimeout(timer);
-  }, [search]);
+  }
+
+  function handleClear() {
+    inputRef.current?.clear();
+    handleChangeText('');
+  }
 
   return (
     <TextField
@@ -35,8 +45,8 @@ export function SearchField({ onSearch }: SearchFieldProps) {
       label={t('transactions.search.label')}
       placeholder={t('transactions.search.placeholder')}
       icon={Search}
-      value={text}
-      onChangeText={setText}
+      ref={inputRef}
+      onChangeText={handleChangeText}
       maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoComplete="off"
@@ -45,13 +55,13 @@ export function SearchField({ onSearch }: SearchFieldProps) {
       containerStyle={styles.field}
       style={styles.input}
       right={
-        text !== '' && (
+        hasText && (
           <IconButton
             icon={X}
             label={t('transactions.search.clear')}
             variant="plain"
             color="textSecondary"
-            onPress={() => setText('')}
+            onPress={handleClear}
             style={styles.clear}
           />
         )
