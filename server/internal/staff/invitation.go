@@ -28,7 +28,8 @@ var (
 )
 
 // InviteCashier creates a cashier and sends their invitation code. Repeating a pending
-// invitation returns the same cashier, so a request can be retried.
+// invitation returns the same cashier, so a request can be retried and a mistyped
+// mobile number corrected.
 func (s *Service) InviteCashier(ctx context.Context, principal auth.Principal, request api.InviteStaffRequest) (api.User, error) {
 	form := input.NewForm()
 	invited := auth.User{
@@ -83,9 +84,9 @@ func (s *Service) findOrCreateCashier(ctx context.Context, principal auth.Princi
 		if err != nil && !apperror.HasCode(err, api.ErrorCodeNotFound) {
 			return err
 		}
-		if err == nil && existing.Mobile == invited.Mobile && checkInvitationPending(principal, existing) == nil {
+		if err == nil && checkInvitationPending(principal, existing) == nil {
 			cashier = existing
-			return nil
+			return correctMobile(tx, &cashier, invited.Mobile)
 		}
 		var recentCount int64
 		err = selectCashiers(tx.DB, principal).Where("created_at > ?", invited.CreatedAt.Add(-invitationWindow)).Count(&recentCount).Error
@@ -98,6 +99,23 @@ func (s *Service) findOrCreateCashier(ctx context.Context, principal auth.Princi
 		return auth.CreateUser(tx.DB, invited)
 	})
 	return cashier, err
+}
+
+// correctMobile also voids the earlier code, which is valid only for the number it
+// was sent to. A number that the cashier has verified is theirs to change.
+func correctMobile(tx *auth.Tx, cashier *auth.User, mobile string) error {
+	if cashier.Mobile == mobile {
+		return nil
+	}
+	result := tx.DB.Model(&auth.User{}).Where("id = ? AND NOT mobile_verified", cashier.ID).Update("mobile", mobile)
+	if result.Error != nil {
+		return fmt.Errorf("correct the mobile of cashier %s: %w", cashier.ID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.NewFieldError("username", api.FieldErrorCodeUsernameTaken)
+	}
+	cashier.Mobile = mobile
+	return nil
 }
 
 func checkInvitationPending(principal auth.Principal, user auth.User) error {

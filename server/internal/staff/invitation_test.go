@@ -116,6 +116,30 @@ func TestRetriedInvitationReturnsTheSameCashier(t *testing.T) {
 	assert.Len(t, env.Mail.GetMessages(mobile), 1)
 }
 
+const mistypedMobile = "9123456708"
+
+func inviteMistypedMobileThenCorrect(env *testutil.Env, owner *testutil.User) {
+	owner.Post("/staff", api.InviteStaffRequest{Username: username, Mobile: mistypedMobile}).RequireStatus(http.StatusCreated)
+	env.Clock.Advance(time.Minute)
+	inviteCashier(owner)
+}
+
+func TestInvitingAgainCorrectsAMistypedMobile(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+
+	inviteMistypedMobileThenCorrect(env, owner)
+
+	acceptInvitation(env, env.Mail.GetLastCode(mobile)).RequireStatus(http.StatusOK)
+}
+
+func TestCodeSentToAMistypedMobileIsVoidAfterTheCorrection(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+
+	inviteMistypedMobileThenCorrect(env, owner)
+
+	acceptInvitation(env, env.Mail.GetLastCode(mistypedMobile)).RequireError(http.StatusUnauthorized, api.ErrorCodeWrongOTP)
+}
+
 func TestUsernameInvitedByAnotherBusinessIsTaken(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	inviteCashier(env.RegisterMerchant())

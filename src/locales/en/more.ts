@@ -141,7 +141,7 @@ export const more = {
     mobile: "Cashier's mobile number",
     nextTitle: 'What happens next',
     nextMessage:
-      'They get a code by SMS, open Bohni and tap “Invited as staff? Join here”. Then they choose their own password and PIN.',
+      'They get a code by SMS, open Bohni and tap “Invited as staff? Join here”. Then they choose their own password and PIN. Wrong number? Invite the same username again.',
     submit: 'Send invitation',
     sent: 'Invitation sent to {{mobile}}',
   },
