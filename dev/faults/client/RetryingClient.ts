@@ -12,7 +12,7 @@ const MIN_RETRY_DELAY_MS = 50;
 const MAX_RETRY_DELAY_MS = 1000;
 const MAX_ATTEMPT_COUNT = 120;
 
-export const NO_ANSWER = 0;
+const NO_ANSWER = 0;
 
 export interface Answer {
   /** `NO_ANSWER` after a refused, cut or timed-out connection. */

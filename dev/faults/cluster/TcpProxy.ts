@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 import type { Socket } from 'node:net';
 import { listenOnLoopback, LOOPBACK_HOST } from '../../utils/http';
 
-export interface ProxiedConnection {
+interface ProxiedConnection {
   client: Socket;
   upstream: Socket;
 }
