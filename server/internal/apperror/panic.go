@@ -5,7 +5,7 @@ import (
 	"runtime/debug"
 )
 
-// RecoverPanic, when deferred, stores a panic and its stack trace in *err. It
+// RecoverPanic stores a panic and its stack trace in *err, when deferred. It
 // is for the goroutines that no HTTP middleware covers.
 func RecoverPanic(err *error) {
 	if recovered := recover(); recovered != nil {
