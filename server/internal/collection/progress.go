@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"bohni/server/internal/database"
 )
@@ -40,13 +41,11 @@ func TryLockRequests(tx *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]*Request, erro
 	return queryRequests(tx, lockRequestsSQL+" SKIP LOCKED", ids)
 }
 
-// SaveProgress stores what AddPayment and AddFailedAttempt changed in locked requests.
-func SaveProgress(tx *gorm.DB, requests []Request) error {
-	if len(requests) == 0 {
-		return nil
-	}
+// BuildProgressUpdate returns the statement that stores what AddPayment and
+// AddFailedAttempt changed in locked requests.
+func BuildProgressUpdate(requests []Request) clause.Expr {
 	ids := database.NewUUIDArray(requests, func(request *Request) *uuid.UUID { return &request.ID })
-	err := tx.Exec(saveProgressSQL,
+	return gorm.Expr(saveProgressSQL,
 		ids,
 		database.NewArray(requests, func(request *Request) string { return string(request.Status) }),
 		database.NewArray(requests, func(request *Request) int64 { return request.PaidPaise }),
@@ -54,11 +53,7 @@ func SaveProgress(tx *gorm.DB, requests []Request) error {
 		database.NewArray(requests, func(request *Request) *time.Time { return request.PaidAt }),
 		database.NewUUIDArray(requests, func(request *Request) *uuid.UUID { return request.TransactionID }),
 		ids,
-	).Error
-	if err != nil {
-		return fmt.Errorf("update collection requests: %w", err)
-	}
-	return nil
+	)
 }
 
 func queryRequests(tx *gorm.DB, query string, ids []uuid.UUID) (map[uuid.UUID]*Request, error) {

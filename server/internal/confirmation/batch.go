@@ -74,7 +74,7 @@ func (d Dependencies) applyPayments(tx *gorm.DB, mode lockMode, payments []payme
 	for index, attributed := range payments {
 		results[index] = loaded.applyPayment(attributed)
 	}
-	events, err := loaded.writeChanges(tx, d.PublicURL)
+	events, err := loaded.writeChanges(d.PublicURL)
 	return results, events, err
 }
 
@@ -124,15 +124,12 @@ func findReferences(tx *gorm.DB, payments []payment) (map[referenceKey]reference
 	return references, nil
 }
 
-func (b *batch) writeChanges(tx *gorm.DB, publicURL config.BaseURL) ([]live.Event, error) {
-	if err := b.unit.Write(); err != nil {
-		return nil, err
-	}
+func (b *batch) writeChanges(publicURL config.BaseURL) ([]live.Event, error) {
 	events := b.unit.GetEvents()
 	requests := make([]collection.Request, 0, len(b.changedRequests))
 	for _, request := range b.changedRequests {
 		requests = append(requests, *request)
 		events = append(events, request.NewStatusEvent(publicURL, b.unit.GetTime()))
 	}
-	return events, collection.SaveProgress(tx, requests)
+	return events, b.unit.Write(collection.BuildProgressUpdate(requests))
 }

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"bohni/server/internal/database"
 )
@@ -44,26 +45,35 @@ const (
 			AS changed (business_id, balance_paise, held_paise, withdrawals_paused, day_paise, day_count, version, updated_at)
 		WHERE wallets.business_id = changed.business_id AND wallets.business_id = ANY(?::uuid[])`
 
-	// writeUnitSQL makes the four writes in one round trip.
+	// writeUnitSQL follows WITH, and makes the four writes in one round trip.
 	writeUnitSQL = `
-		WITH inserted_transactions AS (` + insertTransactionsSQL + `),
+		inserted_transactions AS (` + insertTransactionsSQL + `),
 		inserted_entries AS (` + insertEntriesSQL + `),
 		added_totals AS (` + addTotalsSQL + `)` + updateWalletsSQL
 )
 
 // Write stores the changes of the Unit. Call it once, before the commit.
-func (u *Unit) Write() error {
+// relatedWrites change other tables in the same round trip; like the Unit's own
+// statements, they are skipped if no wallet has changed.
+func (u *Unit) Write(relatedWrites ...clause.Expr) error {
 	wallets := u.getChangedWallets()
 	if len(wallets) == 0 {
 		return nil
 	}
+	statement := "WITH "
+	var relatedParameters []any
+	for index, related := range relatedWrites {
+		statement += fmt.Sprintf("related_%d AS (%s),", index, related.SQL)
+		relatedParameters = append(relatedParameters, related.Vars...)
+	}
 	parameters := slices.Concat(
+		relatedParameters,
 		getTransactionColumns(u.recorded),
 		getEntryColumns(u.entries),
 		getTotalColumns(u.totals),
 		getWalletColumns(wallets),
 	)
-	if err := u.tx.Exec(writeUnitSQL, parameters...).Error; err != nil {
+	if err := u.tx.Exec(statement+writeUnitSQL, parameters...).Error; err != nil {
 		return fmt.Errorf("write the ledger: %w", err)
 	}
 	for _, transaction := range u.completed {
