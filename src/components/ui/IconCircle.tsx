@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import { radius, tones } from '../../theme';
+import { tones } from '../../theme';
 import type { Tone } from '../../theme';
+import { TintedCircle } from './TintedCircle';
 
 const diameters = { small: 40, large: 72 };
 
@@ -17,24 +17,10 @@ export function IconCircle({
   size = 'small',
 }: IconCircleProps) {
   const diameter = diameters[size];
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        { width: diameter, height: diameter, backgroundColor: tint },
-      ]}
-    >
+    <TintedCircle tone={tone} diameter={diameter}>
       <Icon color={color} size={Math.round(diameter * 0.46)} />
-    </View>
+    </TintedCircle>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

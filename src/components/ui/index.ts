@@ -40,4 +40,5 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { Timeline } from './Timeline';
 export type { TimelineStep } from './Timeline';
+export { TintedCircle } from './TintedCircle';
 export { Toast } from './Toast';

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, tones } from '../../../theme';
+import { tones } from '../../../theme';
 import type { Tone } from '../../../theme';
-import { Text } from '../../ui';
+import { Text, TintedCircle } from '../../ui';
 import { getInitials } from '../utils/getInitials';
 
 const diameters = { small: 40, medium: 48, large: 72 };
@@ -18,15 +17,9 @@ export function Avatar({
   size = 'small',
 }: AvatarProps) {
   const diameter = diameters[size];
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        { width: diameter, height: diameter, backgroundColor: tint },
-      ]}
-    >
+    <TintedCircle tone={tone} diameter={diameter}>
       <Text
         variant={size === 'large' ? 'title' : 'bodyStrong'}
         allowFontScaling={false}
@@ -34,14 +27,6 @@ export function Avatar({
       >
         {getInitials(name)}
       </Text>
-    </View>
+    </TintedCircle>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
