@@ -49,7 +49,7 @@ type Request struct {
 	ExpiresAt     *time.Time
 	CreatedAt     time.Time
 
-	// CreatorUsername is loaded by LockRequests and TryLockRequests only.
+	// CreatorUsername is loaded only when a payment is applied.
 	CreatorUsername string `gorm:"->"`
 }
 

@@ -42,6 +42,18 @@ func TestFiftyParallelCopiesMakeOneCreditAndOneSetOfEvents(t *testing.T) {
 	assert.Equal(t, []live.EventType{live.TransactionUpdated, live.WalletUpdated, live.CollectionStatus}, drainEventTypes(env, socket, owner))
 }
 
+func TestParallelPaymentsOnOneRequestAreAllCounted(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	request := owner.CreateCollection(25000)
+
+	testutil.CountConcurrentResults(30, func(int) api.ProviderOutcome {
+		return env.ConfirmPayment(testutil.NewRequestResult(request, "success"))
+	})
+
+	assert.Equal(t, 30, owner.GetCollection(request).PaymentCount)
+	assert.Equal(t, 29, env.CountRows("transactions", "is_repeat_payment"))
+}
+
 func TestShuffledDeliveriesToTwoInstancesCreditEachPaymentOnce(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	instances := []*testutil.Env{env, env.StartSecondInstance()}

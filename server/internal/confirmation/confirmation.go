@@ -1,7 +1,7 @@
 // Package confirmation applies the provider's payment confirmations exactly once.
 //
 // A confirmation is first attributed to a business (attribution.go) and then
-// applied under that business's wallet lock (batch.go, rules.go). Both steps
+// applied under that business's wallet lock (batch.go, load.go, rules.go). Both steps
 // take a slice, so concurrent confirmations share queries and a commit.
 package confirmation
 
@@ -44,8 +44,8 @@ type confirmation struct {
 type payment struct {
 	confirmation
 	businessID uuid.UUID
-	// requestID is uuid.Nil unless the confirmation names a request of businessID.
-	requestID uuid.UUID
+	// isReviewed means that a decision on its review item chose businessID.
+	isReviewed bool
 }
 
 // result is what became of one confirmation.

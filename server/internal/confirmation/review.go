@@ -145,7 +145,7 @@ func preparePayment(db *gorm.DB, item review.Item, credit Credit) (payment, erro
 	if named.getBusinessID() != uuid.Nil && !isNamed {
 		return payment{}, fmt.Errorf("the payment names business %s, not %s", named.getBusinessID(), credit.BusinessID)
 	}
-	return named.newPayment(message, credit.BusinessID), nil
+	return payment{confirmation: message, businessID: credit.BusinessID, isReviewed: true}, nil
 }
 
 // fileForReview stores a success that cannot be applied. businessID can be uuid.Nil.

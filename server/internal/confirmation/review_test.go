@@ -135,6 +135,20 @@ func TestRetryOfADismissedPaymentIsIgnored(t *testing.T) {
 	assert.Equal(t, ignored, env.ConfirmPayment(body))
 }
 
+func TestCreditIsNotIgnoredForMatchingADismissedPayment(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	body := withFields(testutil.NewStaticPayment("unknown@okbank", 6000), testutil.Object{"upiRef": "701044182093"})
+	env.ConfirmPayment(body)
+	require.NoError(t, env.App.NewReviewService().DismissItem(t.Context(), getOnlyPendingItem(t, env), "sent twice"))
+	env.ConfirmPayment(withFields(body, testutil.Object{"upiRef": nil}))
+
+	credit := confirmation.Credit{BusinessID: owner.BusinessID, UPIRef: "701044182093"}
+	_, err := env.App.NewReviewService().CreditItem(t.Context(), getOnlyPendingItem(t, env), credit)
+
+	require.NoError(t, err)
+	assert.EqualValues(t, 6000, owner.GetWallet().BalancePaise)
+}
+
 func TestSecondDecisionOnAnItemRollsBackItsCredit(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	neighbour := env.RegisterMerchant()

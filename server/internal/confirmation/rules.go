@@ -10,28 +10,35 @@ import (
 
 // applyPayment decides one payment in memory. Later payments of the batch see
 // its changes, exactly as if it had been committed before them.
-func (b *batch) applyPayment(attributed payment) result {
-	request := b.requests[attributed.requestID]
-	if !b.unit.HasWallet(attributed.businessID) || (attributed.requestID != uuid.Nil && request == nil) {
+func (b *batch) applyPayment(attributed payment, stored *storedState) result {
+	request, earlier := b.getRequest(stored), b.getReference(attributed, stored)
+	isRequestLockedElsewhere := request == nil && stored.RequestBusinessID == attributed.businessID
+	isForeignRequest := stored.RequestBusinessID != uuid.Nil && stored.RequestBusinessID != attributed.businessID
+
+	switch {
+	case !b.unit.HasWallet(attributed.businessID) || isRequestLockedElsewhere:
 		return blocked
+	case stored.IsSettled && !attributed.isReviewed:
+		return ignored
+	case isForeignRequest && !attributed.isReviewed:
+		return attributed.refuse(ReasonConflictingBusinesses)
+	case attributed.IsSuccess:
+		return b.applySuccess(attributed, request, earlier)
+	default:
+		return b.applyFailure(attributed, request, earlier)
 	}
-	if attributed.IsSuccess {
-		return b.applySuccess(attributed, request)
-	}
-	return b.applyFailure(attributed, request)
 }
 
-func (b *batch) applySuccess(attributed payment, request *collection.Request) result {
-	earlier := b.references[referenceKey{attributed.businessID, attributed.UPIRef}]
+func (b *batch) applySuccess(attributed payment, request *collection.Request, earlier reference) result {
+	credit := newTransaction(attributed, request)
 	if earlier.Status == api.TransactionStatusSuccess {
 		isSameAmount := attributed.AmountPaise == 0 || attributed.AmountPaise == earlier.AmountPaise
-		if isSameAmount && attributed.requestID == earlier.RequestID {
+		if isSameAmount && getValue(credit.RequestID) == earlier.RequestID {
 			return ignored
 		}
 		return attributed.refuse(ReasonConflictingReference)
 	}
 
-	credit := newTransaction(attributed, request)
 	if credit.AmountPaise == 0 {
 		return attributed.refuse(ReasonMissingAmount)
 	}
@@ -52,14 +59,14 @@ func (b *batch) applySuccess(attributed payment, request *collection.Request) re
 	}
 	if request != nil {
 		request.AddPayment(credit)
-		b.changedRequests[request.ID] = request
+		b.requests[request.ID] = request
 	}
 	return applied
 }
 
-func (b *batch) applyFailure(attributed payment, request *collection.Request) result {
+func (b *batch) applyFailure(attributed payment, request *collection.Request, earlier reference) result {
 	attempt := newTransaction(attributed, request)
-	if attempt.AmountPaise == 0 || !b.isNewAttempt(attributed, request) {
+	if attempt.AmountPaise == 0 || !isNewAttempt(attributed, request, earlier) {
 		return ignored
 	}
 	attempt.Status = api.TransactionStatusFailed
@@ -67,19 +74,18 @@ func (b *batch) applyFailure(attributed payment, request *collection.Request) re
 	attempt = b.recordCollection(attempt)
 
 	if request != nil && request.AddFailedAttempt(attempt) {
-		b.changedRequests[request.ID] = request
+		b.requests[request.ID] = request
 	}
 	return applied
 }
 
 // isNewAttempt reports whether a failure is certainly not a repeated delivery.
 // Without a reference, that holds only for the first result of a request.
-func (b *batch) isNewAttempt(attributed payment, request *collection.Request) bool {
+func isNewAttempt(attributed payment, request *collection.Request, earlier reference) bool {
 	if attributed.UPIRef == "" {
 		return request != nil && request.TransactionID == nil
 	}
-	_, isKnown := b.references[referenceKey{attributed.businessID, attributed.UPIRef}]
-	return !isKnown
+	return earlier.Status == ""
 }
 
 func (b *batch) recordCollection(transaction ledger.Transaction) ledger.Transaction {

@@ -20,7 +20,7 @@ import (
 const (
 	// shardCount is the number of shared batches that an instance commits at a
 	// time. A business belongs to one shard, so they never compete for a wallet.
-	shardCount = 2
+	shardCount = 3
 	// confirmTimeout is when a confirmation is answered with 503, to be sent again.
 	confirmTimeout = 5 * time.Second
 )
@@ -39,7 +39,7 @@ type Service struct {
 	pool         *gorm.DB
 	outcomes     *prometheus.CounterVec
 
-	attributions *batcher[struct{}, confirmation, attribution]
+	attributor *attributor
 	// sharedBatches is keyed by shard, and never waits for a lock.
 	sharedBatches *batcher[byte, payment, result]
 	// waitingBatches is keyed by business, and takes what sharedBatches found locked.
@@ -73,13 +73,17 @@ func OpenService(dependencies Dependencies, settings config.Database, outcomes *
 	if err := database.WatchCommits(pool, dependencies.Publisher.ReportGap); err != nil {
 		return nil, err
 	}
+	attributor, err := newAttributor(pool)
+	if err != nil {
+		return nil, err
+	}
 	service := &Service{
 		dependencies: dependencies,
 		pool:         pool,
 		outcomes:     outcomes,
+		attributor:   attributor,
 		waitingSlots: make(chan struct{}, maxWaitingBatches),
 	}
-	service.attributions = newBatcher[struct{}](service.attributeBatch)
 	service.sharedBatches = newBatcher[byte](service.commitSharedBatch)
 	service.waitingBatches = newBatcher[uuid.UUID](service.commitWaitingBatch)
 	return service, nil
@@ -96,7 +100,13 @@ func (s *Service) ConfirmPayment(ctx context.Context, message api.PaymentConfirm
 	ctx, cancel := context.WithTimeout(ctx, confirmTimeout)
 	defer cancel()
 
-	outcome, err := s.processConfirmation(ctx, normalizeMessage(message))
+	normalized := normalizeMessage(message)
+	outcome, err := s.processConfirmation(ctx, normalized)
+	if isBusinessMissing(err) {
+		// The business cached for the payee has been purged.
+		s.attributor.evictPayee(normalized.PayeeVPA)
+		outcome, err = s.processConfirmation(ctx, normalized)
+	}
 	switch {
 	case err == nil:
 		s.outcomes.WithLabelValues(string(outcome)).Inc()
@@ -110,23 +120,31 @@ func (s *Service) ConfirmPayment(ctx context.Context, message api.PaymentConfirm
 	}
 }
 
+// isBusinessMissing reports whether a wallet lock or a review item failed for
+// lack of its business.
+func isBusinessMissing(err error) bool {
+	return database.IsNotFound(err) || database.IsForeignKeyViolation(err, "reviews_business_id_fkey")
+}
+
 func (s *Service) processConfirmation(ctx context.Context, message confirmation) (api.ProviderOutcome, error) {
-	named, err := s.attributions.submitInput(ctx, struct{}{}, message)
+	businessID, err := s.attributor.findBusinessID(ctx, message)
 	if err != nil {
 		return "", err
 	}
-	if named.IsSettled {
-		return api.ProviderOutcomeIgnored, nil
-	}
 
 	var decided result
-	if reviewReason := named.getReviewReason(message); reviewReason != "" {
-		decided = message.refuse(reviewReason)
-	} else if decided, err = s.commitPayment(ctx, named.newPayment(message, named.getBusinessID())); err != nil {
-		return "", err
+	switch {
+	case message.IsSuccess && message.UPIRef == "":
+		decided = message.refuse(ReasonMissingReference)
+	case businessID == uuid.Nil:
+		decided = message.refuse(ReasonUnknownBusiness)
+	default:
+		if decided, err = s.commitPayment(ctx, payment{confirmation: message, businessID: businessID}); err != nil {
+			return "", err
+		}
 	}
 	if decided.outcome == api.ProviderOutcomePendingReview {
-		return fileForReview(s.dependencies.DB.WithContext(ctx), message, named.getBusinessID(), decided.reviewReason)
+		return fileForReview(s.dependencies.DB.WithContext(ctx), message, businessID, decided.reviewReason)
 	}
 	return decided.outcome, nil
 }
@@ -141,10 +159,6 @@ func (s *Service) commitPayment(ctx context.Context, attributed payment) (result
 		decided, err = s.waitingBatches.submitInput(ctx, attributed.businessID, attributed)
 	}
 	return decided, err
-}
-
-func (s *Service) attributeBatch(ctx context.Context, confirmations []confirmation) ([]attribution, error) {
-	return findAttributions(s.pool.WithContext(ctx), confirmations)
 }
 
 func (s *Service) commitSharedBatch(ctx context.Context, payments []payment) ([]result, error) {

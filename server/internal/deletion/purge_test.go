@@ -63,6 +63,18 @@ func countAttachmentFiles(t *testing.T, env *testutil.Env) int {
 	return len(files)
 }
 
+// startWithPurgedPayee returns an instance that has cached the VPA of a business
+// that no longer exists.
+func startWithPurgedPayee(t *testing.T) (*testutil.Env, *testutil.User) {
+	t.Helper()
+	env, owner := testutil.StartWithMerchant(t)
+	env.ConfirmPayment(testutil.Object{"status": "failed", "payeeVpa": owner.VPA})
+	deleteAccount(t, env, owner)
+	runPurge(env, retentionEnd.Add(time.Second))
+	require.Zero(t, env.CountRows("businesses", "true"))
+	return env, owner
+}
+
 func TestRecordsAreKeptUntilTheRetentionDate(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	createRecords(t, env, owner)
@@ -84,6 +96,24 @@ func TestEveryRecordAndFileIsPurgedAfterTheRetentionDate(t *testing.T) {
 
 	assert.Empty(t, countRowsByTable(t, env))
 	assert.Zero(t, countAttachmentFiles(t, env))
+}
+
+func TestPaymentToAPurgedBusinessCreditsTheNextHolderOfItsVPA(t *testing.T) {
+	env, formerHolder := startWithPurgedPayee(t)
+	nextHolder := env.RegisterMerchant()
+	env.VerifyVPA(nextHolder.BusinessID, formerHolder.VPA)
+
+	env.ConfirmPayment(testutil.NewStaticPayment(formerHolder.VPA, 6000))
+
+	assert.EqualValues(t, 6000, nextHolder.GetWallet().BalancePaise)
+}
+
+func TestPaymentWithoutReferenceToAPurgedBusinessGoesToReview(t *testing.T) {
+	env, formerHolder := startWithPurgedPayee(t)
+
+	outcome := env.ConfirmPayment(testutil.Object{"status": "success", "payeeVpa": formerHolder.VPA, "amountPaise": 6000})
+
+	assert.Equal(t, api.ProviderOutcomePendingReview, outcome)
 }
 
 func TestPurgeLeavesOtherBusinesses(t *testing.T) {
