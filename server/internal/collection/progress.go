@@ -16,8 +16,10 @@ const saveProgressSQL = `
 	UPDATE collection_requests
 	SET status = changed.status, paid_paise = changed.paid_paise, payment_count = changed.payment_count,
 		paid_at = changed.paid_at, transaction_id = changed.transaction_id
-	FROM unnest(?::uuid[], ?::text[], ?::bigint[], ?::integer[], ?::timestamptz[], ?::uuid[])
-		AS changed (id, status, paid_paise, payment_count, paid_at, transaction_id)
+	FROM (
+		SELECT unnest(?::uuid[]), unnest(?::text[]), unnest(?::bigint[]), unnest(?::integer[]),
+			unnest(?::timestamptz[]), unnest(?::uuid[])
+	) AS changed (id, status, paid_paise, payment_count, paid_at, transaction_id)
 	WHERE collection_requests.id = changed.id AND collection_requests.id = ANY(?::uuid[])`
 
 // BuildProgressUpdate returns the statement that stores what AddPayment and

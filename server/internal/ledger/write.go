@@ -12,22 +12,25 @@ import (
 )
 
 // Each statement takes one array per column, so its text and cached plan are
-// the same for any number of rows.
+// the same for any number of rows. In a select list, unlike in FROM, unnest
+// does not copy each array to a temporary store.
 const (
 	insertTransactionsSQL = `
 		INSERT INTO transactions (id, business_id, request_id, withdrawal_id, type, direction, amount_paise,
 			status, upi_ref, payer_vpa_masked, note, reason, is_repeat_payment, created_at, settled_at)
-		SELECT * FROM unnest(?::uuid[], ?::uuid[], ?::uuid[], ?::uuid[], ?::text[], ?::text[], ?::bigint[],
-			?::text[], ?::text[], ?::text[], ?::text[], ?::text[], ?::boolean[], ?::timestamptz[], ?::timestamptz[])`
+		SELECT unnest(?::uuid[]), unnest(?::uuid[]), unnest(?::uuid[]), unnest(?::uuid[]), unnest(?::text[]),
+			unnest(?::text[]), unnest(?::bigint[]), unnest(?::text[]), unnest(?::text[]), unnest(?::text[]),
+			unnest(?::text[]), unnest(?::text[]), unnest(?::boolean[]), unnest(?::timestamptz[]), unnest(?::timestamptz[])`
 
 	insertEntriesSQL = `
 		INSERT INTO ledger_entries (business_id, version, transaction_id, amount_paise, balance_paise, created_at)
-		SELECT * FROM unnest(?::uuid[], ?::bigint[], ?::uuid[], ?::bigint[], ?::bigint[], ?::timestamptz[])`
+		SELECT unnest(?::uuid[]), unnest(?::bigint[]), unnest(?::uuid[]), unnest(?::bigint[]), unnest(?::bigint[]),
+			unnest(?::timestamptz[])`
 
 	addTotalsSQL = `
 		INSERT INTO daily_totals AS stored (business_id, day, collected_by, amount_paise, payment_count)
 		SELECT business_id, day, collected_by, sum(amount_paise), sum(payment_count)
-		FROM unnest(?::uuid[], ?::date[], ?::uuid[], ?::bigint[], ?::bigint[])
+		FROM (SELECT unnest(?::uuid[]), unnest(?::date[]), unnest(?::uuid[]), unnest(?::bigint[]), unnest(?::bigint[]))
 			AS added (business_id, day, collected_by, amount_paise, payment_count)
 		GROUP BY business_id, day, collected_by
 		ON CONFLICT (business_id, day, collected_by) DO UPDATE
@@ -41,8 +44,10 @@ const (
 		SET balance_paise = changed.balance_paise, held_paise = changed.held_paise,
 			withdrawals_paused = changed.withdrawals_paused, day_paise = changed.day_paise,
 			day_count = changed.day_count, version = changed.version, updated_at = changed.updated_at
-		FROM unnest(?::uuid[], ?::bigint[], ?::bigint[], ?::boolean[], ?::bigint[], ?::bigint[], ?::bigint[], ?::timestamptz[])
-			AS changed (business_id, balance_paise, held_paise, withdrawals_paused, day_paise, day_count, version, updated_at)
+		FROM (
+			SELECT unnest(?::uuid[]), unnest(?::bigint[]), unnest(?::bigint[]), unnest(?::boolean[]),
+				unnest(?::bigint[]), unnest(?::bigint[]), unnest(?::bigint[]), unnest(?::timestamptz[])
+		) AS changed (business_id, balance_paise, held_paise, withdrawals_paused, day_paise, day_count, version, updated_at)
 		WHERE wallets.business_id = changed.business_id AND wallets.business_id = ANY(?::uuid[])`
 
 	// writeUnitSQL follows WITH, and makes the four writes in one round trip.
