@@ -71,7 +71,7 @@ func findDetails[Detail any](ctx context.Context, s *Service, query string, ids 
 		ID     uuid.UUID
 		Detail Detail `gorm:"embedded"`
 	}
-	if err := s.db.WithContext(ctx).Raw(query, database.NewIDArray(ids)).Scan(&rows).Error; err != nil {
+	if err := s.db.WithContext(ctx).Raw(query, database.NewIDArray(ids)).Find(&rows).Error; err != nil {
 		return nil, err
 	}
 	for _, row := range rows {

@@ -55,24 +55,28 @@ func (s *Service) findByReference(ctx context.Context, criteria filter, suffix s
 }
 
 func (s *Service) findByNote(ctx context.Context, criteria filter, text string) (transactionPage, error) {
-	// strpos has no metacharacters, so % and _ are text.
-	containsText := s.db.Where("strpos(lower(note), lower(?)) > 0", text)
+	// strpos has no metacharacters, so % and _ are text. Most notes are empty,
+	// and testing for that costs less than lower.
+	containsText := s.db.Where("note <> '' AND strpos(lower(note), lower(?)) > 0", text)
 
-	for _, windowSize := range noteWindowSizes {
+	var page transactionPage
+	var windowSize int
+	var err error
+	for _, windowSize = range noteWindowSizes {
 		window := s.selectNewest(ctx, criteria).Limit(windowSize)
-		page, err := findFirstPage(s.db.WithContext(ctx).Table("(?) AS transactions", window).Where(containsText), criteria.pageSize)
+		page, err = findFirstPage(s.db.WithContext(ctx).Table("(?) AS transactions", window).Where(containsText), criteria.pageSize)
 		if err != nil || page.NextCursor != nil {
-			return page, err
-		}
-		// A partial page is complete if no payment is older than the window.
-		var olderIDs []uuid.UUID
-		err = s.selectNewest(ctx, criteria).Offset(windowSize).Limit(1).Pluck("id", &olderIDs).Error
-		if err != nil || len(olderIDs) == 0 {
 			return page, err
 		}
 		if len(page.Items) < minWindowMatches {
 			break
 		}
+	}
+	// A partial page is complete if no payment is older than the window.
+	var olderIDs []uuid.UUID
+	err = s.selectNewest(ctx, criteria).Offset(windowSize).Limit(1).Pluck("id", &olderIDs).Error
+	if err != nil || len(olderIDs) == 0 {
+		return page, err
 	}
 
 	hasTrigrams := s.db.Where("note <> '' AND get_note_trigrams(business_id, note) @@ get_trigram_query(?, ?)",

@@ -63,6 +63,17 @@ func TestSearchFindsPartOfANoteAsText(t *testing.T) {
 	}
 }
 
+func TestIndexFindsEveryEndingOfANote(t *testing.T) {
+	env, owner := testutil.StartWithMerchant(t)
+	note := "Bill#4821,चाय-delivery"
+	expected := []uuid.UUID{env.PayNewRequest(owner, payment{Note: note})}
+	insertPayments(env, owner, 400, "''")
+
+	for index := range note {
+		assert.Equal(t, expected, searchIDs(owner, note[index:]), note[index:])
+	}
+}
+
 func TestNoteWithTheTrigramsInAnotherOrderIsNoMatch(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	env.PayNewRequest(owner, payment{Note: "ice ric"})
