@@ -10,6 +10,7 @@ import (
 // wireMoney builds the services and jobs of history, bank accounts and withdrawals.
 func (a *App) wireMoney() error {
 	a.Services.History = history.NewService(a.DB, a.Clock, a.PublicURL)
+	a.Jobs.Register(history.MergeJobName, history.MergeJobInterval, a.Services.History.MergeNoteIndex)
 	a.Services.Statements = statement.NewService(a.DB, a.Clock)
 
 	cipher, err := bankaccount.NewCipher(a.options.Settings.EncryptionKey)
