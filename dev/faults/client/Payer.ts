@@ -8,13 +8,17 @@ import type { Call, RetryingClient } from './RetryingClient';
 
 const REFERENCE_DIGIT_COUNT = 12;
 const DYNAMIC_PERCENTAGE = 30;
+const OMITTED_PAYEE_PERCENTAGE = 50;
 const FEE_PERCENTAGE = 25;
 const FAILED_PERCENTAGE = 3;
 const FAILED_FIRST_PERCENTAGE = 5;
 const SIMULTANEOUS_REPEAT_PERCENTAGE = 10;
 const LATE_REPEAT_PERCENTAGE = 10;
 
-type Delivery = Pick<Call, 'instanceIndex' | 'onAnswer'>;
+interface Delivery extends Pick<Call, 'instanceIndex' | 'onAnswer'> {
+  /** Leaves the attribution of a dynamic payment to its request. */
+  isPayeeOmitted?: boolean;
+}
 
 /** Makes payments, and delivers their confirmations at least once. */
 export class Payer {
@@ -43,7 +47,12 @@ export class Payer {
     const deliver = (
       status: PaymentConfirmation['status'],
       delivery = drawInstance()
-    ) => this.deliverConfirmation(shop, payment, status, delivery);
+    ) =>
+      this.deliverConfirmation(shop, payment, status, {
+        ...delivery,
+        isPayeeOmitted:
+          requestId !== null && random.drawBoolean(OMITTED_PAYEE_PERCENTAGE),
+      });
 
     if (!payment.isSuccess) {
       return deliver('failed');
@@ -88,7 +97,12 @@ export class Payer {
     const answer = await this.client.deliverCall({
       ...delivery,
       path: '/collections',
-      payload: { requestId, kind: 'dynamic', amountPaise, note: '' },
+      payload: {
+        requestId,
+        kind: 'dynamic',
+        amountPaise,
+        note: `Bill #${amountPaise}`,
+      },
       sessionToken: owner.sessionToken,
     });
     parseSuccess(answer, `Collection ${requestId}`);
@@ -122,13 +136,12 @@ export class Payer {
     { owner }: Shop,
     payment: SentPayment,
     status: PaymentConfirmation['status'],
-    { instanceIndex, onAnswer }: Delivery
+    { instanceIndex, onAnswer, isPayeeOmitted }: Delivery
   ): Promise<void> {
     const { requestId, upiRef, amountPaise, feePaise } = payment;
     const confirmation: PaymentConfirmation = {
-      ...(requestId
-        ? { requestId }
-        : { payeeVpa: owner.business.vpa, amountPaise }),
+      ...(requestId ? { requestId } : { amountPaise }),
+      ...(!isPayeeOmitted && { payeeVpa: owner.business.vpa }),
       ...(feePaise > 0 && { feePaise }),
       upiRef,
       status,
