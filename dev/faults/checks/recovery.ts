@@ -33,13 +33,9 @@ export async function checkRecovery({
       const { upiRef } = await workload.payer.makeStaticPayment(shop, 100, {
         instanceIndex: index + 1,
       });
-      const isRelayed = () => socket.creditedReferences.has(upiRef);
-      await waitUntil(
-        `payment ${upiRef} is announced`,
-        () => isRelayed() || socket.isClosed
-      );
+      const isRelayed = await socket.waitForCredit(upiRef);
       socket.connection.terminate();
-      return isRelayed();
+      return isRelayed;
     };
     await waitUntil(
       `${instance.apiUrl} delivers live events`,

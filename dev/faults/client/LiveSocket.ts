@@ -56,6 +56,16 @@ export class LiveSocket {
     return this.closeCode !== undefined;
   }
 
+  /** Returns false if the socket closes before it announces the credit of `upiRef`. */
+  async waitForCredit(upiRef: string): Promise<boolean> {
+    const isAnnounced = () => this.creditedReferences.has(upiRef);
+    await waitUntil(
+      `payment ${upiRef} is announced`,
+      () => isAnnounced() || this.isClosed
+    );
+    return isAnnounced();
+  }
+
   private recordMessage({ type, data }: Message): void {
     this.isReady ||= type === 'ready';
     if (
