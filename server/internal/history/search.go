@@ -3,6 +3,7 @@ package history
 import (
 	"context"
 	"slices"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,12 +11,22 @@ import (
 	"bohni/server/api"
 )
 
-// A note search first reads the newest payments in time order, which fills a
-// page at once when the text is common. It widens the window only if at least
-// minWindowMatches were found, and otherwise uses the trigram index.
-var noteWindowSizes = []int{300, 6000}
+const (
+	minWindowMatches = 2
+	trigramLength    = 3
+)
 
-const minWindowMatches = 2
+// getWindowSizes returns how many of the newest payments a note search reads in
+// time order, which fills a page at once when text is common. The search widens
+// its window only if it has found minWindowMatches, and otherwise uses the
+// trigram index, which reads every match. Text shorter than a trigram, such as
+// a two-digit amount, is in thousands of notes, so it gets wider windows.
+func getWindowSizes(text string) []int {
+	if utf8.RuneCountInString(text) < trigramLength {
+		return []int{1500, 15000}
+	}
+	return []int{300, 6000}
+}
 
 // searchTransactions returns the first page of the transactions that match
 // criteria and any one of terms.
@@ -62,7 +73,7 @@ func (s *Service) findByNote(ctx context.Context, criteria filter, text string) 
 	var page transactionPage
 	var windowSize int
 	var err error
-	for _, windowSize = range noteWindowSizes {
+	for _, windowSize = range getWindowSizes(text) {
 		window := s.selectNewest(ctx, criteria).Limit(windowSize)
 		page, err = findFirstPage(s.db.WithContext(ctx).Table("(?) AS transactions", window).Where(containsText), criteria.pageSize)
 		if err != nil || page.NextCursor != nil {

@@ -30,7 +30,7 @@ func TestSearchFindsAnAmountAsPeopleTypeIt(t *testing.T) {
 }
 
 func TestSearchFindsPartOfANoteAsText(t *testing.T) {
-	for name, newerCount := range map[string]int{"among recent payments": 0, "through the index": 400} {
+	for name, newerCount := range map[string]int{"among recent payments": 0, "through the index": 1600} {
 		t.Run(name, func(t *testing.T) {
 			env, owner := testutil.StartWithMerchant(t)
 			notesByText := map[string]string{
@@ -67,7 +67,7 @@ func TestIndexFindsEveryEndingOfANote(t *testing.T) {
 	env, owner := testutil.StartWithMerchant(t)
 	note := "Bill#4821,चाय-delivery"
 	expected := []uuid.UUID{env.PayNewRequest(owner, payment{Note: note})}
-	insertPayments(env, owner, 400, "''")
+	insertPayments(env, owner, 1600, "''")
 
 	for index := range note {
 		assert.Equal(t, expected, searchIDs(owner, note[index:]), note[index:])
@@ -90,7 +90,7 @@ func TestNoteSearchPagesThroughEveryMatchAtAnyFrequency(t *testing.T) {
 		CASE WHEN number <= 40 OR number > 6997 THEN 'seasonal ' END,
 		CASE WHEN number % 1000 = 500 THEN 'rare' END)`)
 
-	for text, expected := range map[string]int{"daily": 350, "weekly": 50, "seasonal": 43, "rare": 7} {
+	for text, expected := range map[string]int{"daily": 350, "weekly": 50, "seasonal": 43, "rare": 7, "kl": 50} {
 		actual := listIDs(owner, "limit=10&search="+text)
 		assert.Len(t, actual, expected, text)
 		assert.Equal(t, expected, env.CountRows("transactions", "id IN ?", actual), text)
